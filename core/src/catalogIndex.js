@@ -1,0 +1,87 @@
+import { mergeRestrictions } from './eligibility.js';
+import { compareStrings, normalizeText } from './text.js';
+
+const NO_ROWS = Object.freeze([]);
+
+function groupRows(rows, keyField) {
+  const rowsByKey = new Map();
+  for (const row of rows ?? NO_ROWS) {
+    const group = rowsByKey.get(row[keyField]);
+    if (group) group.push(row);
+    else rowsByKey.set(row[keyField], [row]);
+  }
+  return (key) => rowsByKey.get(key) ?? NO_ROWS;
+}
+
+function sortByName(places) {
+  return places
+    .map((place) => ({ place, sortKey: normalizeText(place.name) }))
+    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
+    .map(({ place }) => place);
+}
+
+/** Keeps the rows that cover the whole place, and those that name `offering`. */
+export function selectApplicableRows(rows, offering) {
+  if (rows.length === 0) return rows;
+  return rows.filter((row) => !row.offeringId || row.offeringId === offering?.id);
+}
+
+/**
+ * Builds the look-up tables for one catalog. Permanently closed places are left out of
+ * `places`, `activities`, `foodPlaces` (each sorted by name) and `getPlace`.
+ * Each `get…(id)` for a collection returns that id's rows, or an empty array.
+ */
+export function createCatalogIndex(catalog) {
+  const places = sortByName(catalog.places.filter(({ status }) => status !== 'permanentlyClosed'));
+  const placesById = new Map(places.map((place) => [place.id, place]));
+  const offeringsById = new Map(catalog.offerings.map((offering) => [offering.id, offering]));
+  const getOfferings = groupRows(catalog.offerings, 'placeId');
+  const getRestrictions = groupRows(catalog.restrictions, 'placeId');
+  const getClosures = groupRows(catalog.closures, 'placeId');
+  const optionsByPlaceId = new Map();
+
+  function createOption(placeId, offering) {
+    const restrictions = selectApplicableRows(getRestrictions(placeId), offering);
+    return {
+      offering,
+      hasRestrictionRow: restrictions.length > 0,
+      limits: mergeRestrictions(restrictions),
+      closures: selectApplicableRows(getClosures(placeId), offering),
+    };
+  }
+
+  /**
+   * An option is one way to visit a place: `{ offering, limits, closures, hasRestrictionRow }`.
+   * A place has one option per offering; without offerings, it has one whose `offering` is null.
+   */
+  function getOptions(placeId) {
+    let options = optionsByPlaceId.get(placeId);
+    if (!options) {
+      const offerings = getOfferings(placeId);
+      options = (offerings.length > 0 ? offerings : [null]).map((offering) =>
+        createOption(placeId, offering),
+      );
+      optionsByPlaceId.set(placeId, options);
+    }
+    return options;
+  }
+
+  return {
+    catalog,
+    places,
+    activities: places.filter((place) => place.kind === 'activity'),
+    foodPlaces: places.filter((place) => place.kind === 'food'),
+    getPlace: (placeId) => placesById.get(placeId) ?? null,
+    getOffering: (offeringId) => offeringsById.get(offeringId) ?? null,
+    getOfferings,
+    getOptions,
+    getClosures,
+    getCoupons: groupRows(catalog.coupons, 'placeId'),
+    getRankings: groupRows(catalog.rankings, 'placeId'),
+    getVideos: groupRows(catalog.videos, 'placeId'),
+    getPhotos: groupRows(catalog.photos, 'placeId'),
+    getOpeningHours: groupRows(catalog.openingHours, 'placeId'),
+    getAdvisories: groupRows(catalog.advisories, 'placeId'),
+    getPriceBands: groupRows(catalog.priceBands, 'offeringId'),
+  };
+}

@@ -1,0 +1,23 @@
+export const ACTIVITY_CATEGORY_NAMES = {
+  tours: 'Tours',
+  hikes: 'Hikes',
+  beaches: 'Beaches',
+  water: 'Water',
+  air: 'Air',
+  free: 'Free',
+};
+
+export const REGION_NAMES = {
+  north: 'North Shore',
+  east: 'East Side',
+  south: 'South Shore',
+  west: 'West Side',
+  canyon: 'Canyon & Kōkeʻe',
+};
+
+export const ADULT_AGE = 18;
+export const MAX_TRIP_DAYS = 60;
+export const MAX_NOTE_LENGTH = 500;
+
+/** Largest `GET /catalog` body, uncompressed, that the app accepts. */
+export const MAX_CATALOG_BYTES = 32 * 1024 * 1024;

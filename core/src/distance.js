@@ -1,0 +1,17 @@
+const MILES_PER_RADIAN = 3958.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Returns the great-circle distance between two `{ lat, lng }` points. */
+export function calculateDistanceMiles(from, to) {
+  const latitudeTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const longitudeTerm = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const scale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  return 2 * MILES_PER_RADIAN * Math.asin(Math.sqrt(latitudeTerm + scale * longitudeTerm));
+}
+
+export function sortByDistance(places, position) {
+  return places
+    .map((place) => ({ place, distance: calculateDistanceMiles(position, place) }))
+    .sort((first, second) => first.distance - second.distance)
+    .map(({ place }) => place);
+}

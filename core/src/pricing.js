@@ -1,0 +1,102 @@
+import Decimal from 'decimal.js';
+import { selectApplicableRows } from './catalogIndex.js';
+import { isCouponUsable } from './coupons.js';
+import { evaluateOptions } from './filterActivities.js';
+
+const ZERO = new Decimal(0);
+
+function roundToCents(amount) {
+  return amount.toFixed(2, Decimal.ROUND_HALF_UP);
+}
+
+/** Adds decimal strings exactly, and returns the sum with two decimals. */
+export function sumAmounts(amounts) {
+  return roundToCents(amounts.reduce((sum, amount) => sum.plus(amount), ZERO));
+}
+
+/** Returns the `{ maxAge, price }` bands of `offering`, `childPrice` included, youngest first. */
+export function listFareBands(catalogIndex, offering) {
+  const bands = [...catalogIndex.getPriceBands(offering.id)];
+  if (offering.childPrice != null && offering.childMaxAge != null) {
+    bands.push({ maxAge: offering.childMaxAge, price: offering.childPrice });
+  }
+  return bands.sort((first, second) => first.maxAge - second.maxAge);
+}
+
+function listFareLines(catalogIndex, offering, members) {
+  const bands = listFareBands(catalogIndex, offering);
+  const countsByPrice = new Map();
+  for (const member of members) {
+    const price =
+      bands.find((band) => member.ageYears <= band.maxAge)?.price ?? offering.adultPrice;
+    countsByPrice.set(price, (countsByPrice.get(price) ?? 0) + 1);
+  }
+  return [...countsByPrice]
+    .map(([price, count]) => ({ price, count }))
+    .sort((first, second) => second.price - first.price);
+}
+
+function calculateSaving(coupon, fares) {
+  const percentSaving = coupon.percentOff ? fares.times(coupon.percentOff).div(100) : ZERO;
+  const amountSaving = coupon.amountOff ? Decimal.min(coupon.amountOff, fares) : ZERO;
+  return percentSaving.gt(amountSaving) ? percentSaving : amountSaving;
+}
+
+function findBestCoupon(coupons, fares) {
+  let best = { coupon: null, saving: ZERO };
+  for (const coupon of coupons) {
+    const saving = calculateSaving(coupon, fares);
+    if (saving.gt(best.saving)) best = { coupon, saving };
+  }
+  return best;
+}
+
+/** Returns the coupons that a booking of `offering` made `today` can use. */
+export function listOfferingCoupons(catalogIndex, { offering, today, trip }) {
+  return selectApplicableRows(catalogIndex.getCoupons(offering.placeId), offering).filter(
+    (coupon) => isCouponUsable(coupon, { today, trip }),
+  );
+}
+
+/**
+ * Returns `{ total, coupon, fares, fareLines }` for one booking, where
+ * total = (fares − best saving + bookingFee) × (1 + taxPercent / 100), rounded half up once.
+ */
+export function calculateGroupTotal(catalogIndex, { offeringId, members, today, trip }) {
+  const offering = catalogIndex.getOffering(offeringId);
+  if (!offering) throw new Error(`No offering has offeringId "${offeringId}"`);
+
+  const fareLines = listFareLines(catalogIndex, offering, members);
+  const fares = fareLines.reduce(
+    (sum, line) => sum.plus(Decimal.mul(line.price, line.count)),
+    ZERO,
+  );
+  const coupons = listOfferingCoupons(catalogIndex, { offering, today, trip });
+  const { coupon, saving } = findBestCoupon(coupons, fares);
+
+  let total = fares.minus(saving);
+  if (offering.bookingFee) total = total.plus(offering.bookingFee);
+  if (offering.taxPercent) total = total.times(Decimal.add(100, offering.taxPercent)).div(100);
+  return { total: roundToCents(total), coupon, fares: roundToCents(fares), fareLines };
+}
+
+/**
+ * Returns the offerings of a place by adult price: each is an evaluation (see evaluateOptions)
+ * with `offering`, `quote` (see calculateGroupTotal; null without members) and `isBest`.
+ */
+export function compareOfferings(catalogIndex, { placeId, members, today, trip }) {
+  const comparisons = evaluateOptions(catalogIndex, { placeId, members, trip })
+    .filter(({ option }) => option.offering)
+    .map((evaluation) => {
+      const { offering } = evaluation.option;
+      const booking = { offeringId: offering.id, members, today, trip };
+      const quote = members.length > 0 ? calculateGroupTotal(catalogIndex, booking) : null;
+      return { ...evaluation, offering, quote };
+    })
+    .sort((first, second) => first.offering.adultPrice - second.offering.adultPrice);
+
+  const [best] = comparisons
+    .filter(({ isMatch, quote }) => isMatch && quote)
+    .sort((first, second) => first.quote.total - second.quote.total);
+  return comparisons.map((comparison) => ({ ...comparison, isBest: comparison === best }));
+}

@@ -1,0 +1,25 @@
+import { MAX_TRIP_DAYS } from './constants.js';
+import { countDaysBetween } from './dates.js';
+
+export function countTripDays({ startDate, endDate }) {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+/** Returns the visitor's error message for each invalid field; an empty object if `trip` is valid. */
+export function validateTrip(trip) {
+  const errors = {};
+  if (!trip.startDate) errors.startDate = 'Choose the day you arrive.';
+  if (!trip.endDate) errors.endDate = 'Choose the day you leave.';
+  if (!trip.startDate || !trip.endDate) return errors;
+
+  const dayCount = countTripDays(trip);
+  if (dayCount < 1) return { endDate: 'The end date can’t be before the start date.' };
+  if (dayCount > MAX_TRIP_DAYS) {
+    return { endDate: `A trip can be at most ${MAX_TRIP_DAYS} days. This one is ${dayCount}.` };
+  }
+  return {};
+}
+
+export function isPastTrip(trip, today) {
+  return trip.endDate < today;
+}
