@@ -9,6 +9,7 @@ export * from './eligibility.js';
 export * from './filterActivities.js';
 export * from './islandOutline.js';
 export * from './listFilters.js';
+export * from './members.js';
 export * from './openingHours.js';
 export * from './parseCatalog.js';
 export * from './placeSummary.js';

@@ -1,0 +1,96 @@
+import {
+  convertCmToFeetAndInches,
+  convertInchesToCm,
+  convertKgToPounds,
+  convertPoundsToKg,
+} from './units.js';
+
+export const MAX_NICKNAME_LENGTH = 30;
+const MOBILITY_VALUES = ['full', 'limited', 'wheelchair'];
+
+const RANGE_MESSAGES = {
+  metric: {
+    heightCm: 'Enter a height from 40 to 230 cm.',
+    weightKg: 'Enter a weight from 2 to 300 kg.',
+  },
+  imperial: {
+    heightCm: 'Enter a height from 1 ft 4 in to 7 ft 6 in.',
+    weightKg: 'Enter a weight from 5 to 661 lb.',
+  },
+};
+
+function isInRange(value, min, max) {
+  return value >= min && value <= max;
+}
+
+/**
+ * Returns the visitor's error message for each invalid field; an empty object if `member` is
+ * valid. `unitSystem` ('metric' or 'imperial') only changes the wording.
+ */
+export function validateMember(member, unitSystem = 'metric') {
+  const errors = {};
+  const nicknameLength = [...member.nickname.trim()].length;
+  if (nicknameLength === 0) errors.nickname = 'Enter a name or nickname.';
+  if (nicknameLength > MAX_NICKNAME_LENGTH) {
+    errors.nickname = `Use ${MAX_NICKNAME_LENGTH} characters or fewer.`;
+  }
+  if (!Number.isInteger(member.ageYears) || !isInRange(member.ageYears, 0, 110)) {
+    errors.ageYears = 'Enter whole years, from 0 to 110.';
+  }
+  if (member.heightCm != null && !isInRange(member.heightCm, 40, 230)) {
+    errors.heightCm = RANGE_MESSAGES[unitSystem].heightCm;
+  }
+  if (member.weightKg != null && !isInRange(member.weightKg, 2, 300)) {
+    errors.weightKg = RANGE_MESSAGES[unitSystem].weightKg;
+  }
+  if (!MOBILITY_VALUES.includes(member.mobility)) errors.mobility = 'Choose how they get around.';
+  return errors;
+}
+
+/** Reads typed text with a decimal point or comma. Returns null if blank, NaN if not a number. */
+export function parseTypedNumber(text) {
+  const compactText = text.replace(/\s/g, '').replace(',', '.');
+  if (compactText === '') return null;
+  return /^(\d+\.?\d{0,2}|\.\d{1,2})$/.test(compactText) ? Number(compactText) : NaN;
+}
+
+function formatNumber(value) {
+  return value == null ? '' : String(value);
+}
+
+/** Converts between a stored measurement and its text fields, for each unit system. */
+export const MEASUREMENT_FORMATS = {
+  heightCm: {
+    metric: {
+      formatTexts: (heightCm) => [formatNumber(heightCm)],
+      parseTexts: ([centimeters]) => parseTypedNumber(centimeters),
+    },
+    imperial: {
+      formatTexts(heightCm) {
+        if (heightCm == null) return ['', ''];
+        const { feet, inches } = convertCmToFeetAndInches(heightCm);
+        return [String(feet), String(inches)];
+      },
+      parseTexts(texts) {
+        const [feet, inches] = texts.map(parseTypedNumber);
+        if (feet === null && inches === null) return null;
+        // "5.6" ft is often typed for 5 ft 6 in, so fractional feet are rejected as ambiguous.
+        if (feet !== null && !Number.isInteger(feet)) return NaN;
+        return convertInchesToCm((feet ?? 0) * 12 + (inches ?? 0));
+      },
+    },
+  },
+  weightKg: {
+    metric: {
+      formatTexts: (weightKg) => [formatNumber(weightKg)],
+      parseTexts: ([kilograms]) => parseTypedNumber(kilograms),
+    },
+    imperial: {
+      formatTexts: (weightKg) => [weightKg == null ? '' : String(convertKgToPounds(weightKg))],
+      parseTexts([text]) {
+        const pounds = parseTypedNumber(text);
+        return pounds === null ? null : convertPoundsToKg(pounds);
+      },
+    },
+  },
+};
