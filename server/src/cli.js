@@ -1,0 +1,14 @@
+import { Command } from 'commander';
+import { addValidateCommand } from './commands/validateCommand.js';
+import { SheetError } from './sheets/errors.js';
+
+const program = new Command('catalog').description('Check and publish the Kākou catalog');
+addValidateCommand(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error.message);
+  if (error instanceof SheetError) console.error(`\nProblems found: ${error.issues.length}`);
+  process.exitCode = 1;
+}

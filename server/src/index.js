@@ -1,0 +1,2 @@
+export { SheetError } from './sheets/errors.js';
+export { readCatalogSheets, readSheets } from './sheets/readSheets.js';

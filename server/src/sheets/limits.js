@@ -1,0 +1,11 @@
+const MEGABYTE = 1024 * 1024;
+
+// The full guide is about 2 MB of sheets, the longest with about 2,000 rows.
+export const MAX_FILE_BYTES = 50 * MEGABYTE;
+export const MAX_EXPANDED_WORKBOOK_BYTES = 150 * MEGABYTE;
+export const MAX_ROW_COUNT = 100_000;
+export const MAX_CELL_LENGTH = 32_767;
+
+export function formatMegabytes(byteCount) {
+  return `${Math.ceil(byteCount / MEGABYTE)} MB`;
+}

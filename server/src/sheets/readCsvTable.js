@@ -1,0 +1,56 @@
+import { basename } from 'node:path';
+import Papa from 'papaparse';
+import { SheetError } from './errors.js';
+import { unescapeFormula } from './formulaEscape.js';
+import { countKnownColumns, HEADER_SEARCH_ROW_COUNT } from './header.js';
+import { readLimitedFile } from './readLimitedFile.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+
+/** Reads a CSV file as `{ label, rows }`. A row is `{ rowNumber, cells }`; blank rows are left out. */
+export async function readCsvTable(path, definition) {
+  const label = basename(path);
+  const text = decodeUtf8(await readLimitedFile(path), label).replace(/\r\n?/g, '\n');
+  const delimiter = selectDelimiter(text, definition);
+  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
+
+  if (errors.length > 0) {
+    const message = `${errors[0].message}. Inside a quoted cell, write a quotation mark twice`;
+    throw new SheetError([{ sheet: label, row: errors[0].row + 1, message }]);
+  }
+
+  const rows = [];
+  data.forEach((values, index) => {
+    if (values.every((value) => value.trim() === '')) return;
+    rows.push({ rowNumber: index + 1, cells: values.map(createCell) });
+  });
+  return { label, rows, isDelimited: true };
+}
+
+function decodeUtf8(bytes, label) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    const message = 'The file is not UTF-8 text. Save it as "CSV UTF-8"';
+    throw new SheetError([{ sheet: label, message }]);
+  }
+}
+
+/** The delimiter that reveals the most column names; title rows mislead frequency counts. */
+function selectDelimiter(text, definition) {
+  const scores = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse(text, {
+      delimiter,
+      preview: HEADER_SEARCH_ROW_COUNT,
+      skipEmptyLines: true,
+    });
+    return Math.max(0, ...data.map((values) => countKnownColumns(values, definition)));
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}
+
+function createCell(value) {
+  // ="0123" is how exports keep Excel from converting a value.
+  const text = value.trim().replace(/^="([^"]*)"$/, '$1');
+  return { type: 'text', text: unescapeFormula(text) };
+}

@@ -1,0 +1,90 @@
+import { readdir, stat } from 'node:fs/promises';
+import { dirname, extname, join, parse } from 'node:path';
+import { SheetError } from './errors.js';
+import { readCsvTable } from './readCsvTable.js';
+import { findSheetDefinition, SHEET_NAMES } from './sheetDefinitions.js';
+
+const DELIMITED_EXTENSIONS = ['.csv', '.tsv'];
+const SPREADSHEET_EXTENSIONS = ['.xlsx', '.xls', '.ods', '.numbers'];
+const HIDDEN_OR_LOCK_FILE = /^(\.|~\$)/;
+
+export function isWorkbookPath(path) {
+  return extname(path).toLowerCase() === '.xlsx';
+}
+
+/** Reads a directory or a workbook as `{ tables, issues, baseDirectory }`. */
+export async function readTables(path) {
+  const isDirectory = (await stat(path)).isDirectory();
+  if (!isDirectory && !isWorkbookPath(path)) {
+    const message = 'Expected a directory of CSV sheets or one .xlsx workbook';
+    throw new SheetError([{ sheet: path, message }]);
+  }
+
+  const sources = isDirectory ? await listDirectorySources(path) : await listWorkbookSources(path);
+  if (sources.length === 0) {
+    throw new SheetError([{ sheet: path, message: 'No sheets found, not even places' }]);
+  }
+
+  const tables = new Map();
+  const issues = [];
+  for (const source of sources) {
+    try {
+      const definition = resolveDefinition(source, tables);
+      tables.set(definition.name, await source.readTable(definition));
+    } catch (error) {
+      if (!(error instanceof SheetError)) throw error;
+      issues.push(...error.issues);
+    }
+  }
+  return { tables, issues, baseDirectory: isDirectory ? path : dirname(path) };
+}
+
+function resolveDefinition({ name, label }, tables) {
+  const definition = findSheetDefinition(name);
+  if (!definition) {
+    const message = `Unknown sheet name. Expected ${SHEET_NAMES.join(', ')}`;
+    throw new SheetError([{ sheet: label, message }]);
+  }
+  if (tables.has(definition.name)) {
+    const message = `Duplicate sheet: ${tables.get(definition.name).label} has the same name`;
+    throw new SheetError([{ sheet: label, message }]);
+  }
+  return definition;
+}
+
+async function listWorkbookSources(path) {
+  // ExcelJS takes a third of a second to load, which CSV readers need not pay.
+  const { readWorkbookTables } = await import('./readWorkbookTables.js');
+  const tables = await readWorkbookTables(path);
+  return tables.map((table) => ({ name: table.label, label: table.label, readTable: () => table }));
+}
+
+async function listDirectorySources(directory) {
+  const entries = await readdir(directory, { withFileTypes: true });
+  return entries
+    .filter(isPossibleSheet)
+    .map((entry) => entry.name)
+    .sort()
+    .map((fileName) => ({
+      name: parse(fileName).name,
+      label: fileName,
+      readTable: (definition) => readSheetFile(join(directory, fileName), definition),
+    }));
+}
+
+/** A sheet saved in another format is reported: skipping it would read as an empty sheet. */
+function isPossibleSheet(entry) {
+  const extension = extname(entry.name).toLowerCase();
+  if (HIDDEN_OR_LOCK_FILE.test(entry.name) || entry.isDirectory()) return false;
+  if (DELIMITED_EXTENSIONS.includes(extension)) return true;
+  const isSheetName = Boolean(findSheetDefinition(entry.name.split('.')[0]));
+  return isSheetName && [...SPREADSHEET_EXTENSIONS, '.txt', ''].includes(extension);
+}
+
+function readSheetFile(path, definition) {
+  if (DELIMITED_EXTENSIONS.includes(extname(path).toLowerCase())) {
+    return readCsvTable(path, definition);
+  }
+  const message = `A directory holds CSV sheets only. Save this one as ${definition.name}.csv`;
+  throw new SheetError([{ sheet: parse(path).base, message }]);
+}
