@@ -66,6 +66,14 @@ export function createCatalogIndex(catalog) {
     return options;
   }
 
+  /** Returns the option for `offeringId`; without such an offering, the one for the place itself. */
+  function getOption(placeId, offeringId) {
+    const option = getOptions(placeId).find(
+      ({ offering }) => (offering?.id ?? null) === offeringId,
+    );
+    return option ?? createOption(placeId, null);
+  }
+
   return {
     catalog,
     places,
@@ -75,6 +83,7 @@ export function createCatalogIndex(catalog) {
     getOffering: (offeringId) => offeringsById.get(offeringId) ?? null,
     getOfferings,
     getOptions,
+    getOption,
     getClosures,
     getCoupons: groupRows(catalog.coupons, 'placeId'),
     getRankings: groupRows(catalog.rankings, 'placeId'),

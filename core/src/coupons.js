@@ -10,10 +10,19 @@ export function expiresBeforeTrip(coupon, trip) {
   return Boolean(trip) && !isValidOn(coupon, trip.startDate);
 }
 
-/** An online coupon can be redeemed by booking ahead; a print coupon must last until the trip. */
+/** An online coupon is redeemed by booking `today`; a print coupon is shown on `visitDate`. */
+export function isCouponRedeemable(coupon, { today, visitDate }) {
+  return isValidOn(coupon, coupon.source === 'online' ? today : visitDate);
+}
+
+/** Returns the earliest date for a visit: the start of a future `trip`, otherwise `today`. */
+export function getEarliestVisitDate({ today, trip }) {
+  return trip && trip.startDate > today ? trip.startDate : today;
+}
+
+/** Tells whether `coupon` can be redeemed for a visit on some day of `trip`, which may be null. */
 export function isCouponUsable(coupon, { today, trip }) {
-  if (!isValidOn(coupon, today)) return false;
-  return coupon.source === 'online' || !expiresBeforeTrip(coupon, trip);
+  return isCouponRedeemable(coupon, { today, visitDate: getEarliestVisitDate({ today, trip }) });
 }
 
 function sortByExpiry(coupons) {

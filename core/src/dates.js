@@ -58,3 +58,14 @@ export function listDays({ startDate, endDate }) {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
   return Array.from({ length: dayCount }, (_, index) => convertToDay(addDays(firstDate, index)));
 }
+
+/** Converts HH:mm to minutes since midnight. */
+export function convertTimeToMinutes(time) {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Converts minutes since midnight to HH:mm, wrapping at 24 hours. */
+export function convertMinutesToTime(minutes) {
+  const hour = Math.floor(minutes / 60) % 24;
+  return `${String(hour).padStart(2, '0')}:${String(minutes % 60).padStart(2, '0')}`;
+}

@@ -8,6 +8,8 @@ export * from './distance.js';
 export * from './eligibility.js';
 export * from './filterActivities.js';
 export * from './islandOutline.js';
+export * from './itinerary.js';
+export * from './itinerarySlots.js';
 export * from './listFilters.js';
 export * from './members.js';
 export * from './openingHours.js';

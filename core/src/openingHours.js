@@ -19,6 +19,11 @@ function endsNextDay(period) {
   return period.closesAt <= period.opensAt;
 }
 
+/** Tells whether `period` contains the HH:mm `time` on the day on which it opens. */
+export function isWithinPeriod(period, time) {
+  return period.opensAt <= time && (endsNextDay(period) || time < period.closesAt);
+}
+
 /** Returns the record that findOpenPeriod takes, for the HH:mm `time` on `date`. */
 export function createMoment(date, time) {
   return { time, day: createDay(date), previousDay: createDay(shiftDate(date, -1)) };
@@ -30,8 +35,8 @@ function createHawaiiMoment(now) {
 
 /** Returns `{ period, day }` for the opening period that contains the moment, or null. */
 export function findOpenPeriod(catalogIndex, placeId, { time, day, previousDay }) {
-  const period = listOpeningPeriods(catalogIndex, placeId, day).find(
-    (row) => row.opensAt <= time && (endsNextDay(row) || time < row.closesAt),
+  const period = listOpeningPeriods(catalogIndex, placeId, day).find((row) =>
+    isWithinPeriod(row, time),
   );
   if (period) return { period, day };
   const overnightPeriod = listOpeningPeriods(catalogIndex, placeId, previousDay).find(

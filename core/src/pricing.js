@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js';
 import { selectApplicableRows } from './catalogIndex.js';
-import { isCouponUsable } from './coupons.js';
+import { getEarliestVisitDate, isCouponRedeemable } from './coupons.js';
 import { evaluateOptions } from './filterActivities.js';
 
 const ZERO = new Decimal(0);
@@ -51,33 +51,43 @@ function findBestCoupon(coupons, fares) {
   return best;
 }
 
-/** Returns the coupons that a booking of `offering` made `today` can use. */
-export function listOfferingCoupons(catalogIndex, { offering, today, trip }) {
+function listRedeemableCoupons(catalogIndex, { offering, today, visitDate }) {
   return selectApplicableRows(catalogIndex.getCoupons(offering.placeId), offering).filter(
-    (coupon) => isCouponUsable(coupon, { today, trip }),
+    (coupon) => isCouponRedeemable(coupon, { today, visitDate }),
   );
 }
 
+/** Returns the coupons that a booking of `offering` made `today` can use. */
+export function listOfferingCoupons(catalogIndex, { offering, today, trip }) {
+  const visitDate = getEarliestVisitDate({ today, trip });
+  return listRedeemableCoupons(catalogIndex, { offering, today, visitDate });
+}
+
 /**
- * Returns `{ total, coupon, fares, fareLines }` for one booking, where
+ * Returns `{ total, coupon, fares, fareLines }` for one booking made `today` for `visitDate`, where
  * total = (fares − best saving + bookingFee) × (1 + taxPercent / 100), rounded half up once.
  */
-export function calculateGroupTotal(catalogIndex, { offeringId, members, today, trip }) {
-  const offering = catalogIndex.getOffering(offeringId);
-  if (!offering) throw new Error(`No offering has offeringId "${offeringId}"`);
-
+export function calculateQuote(catalogIndex, { offering, members, today, visitDate }) {
   const fareLines = listFareLines(catalogIndex, offering, members);
   const fares = fareLines.reduce(
     (sum, line) => sum.plus(Decimal.mul(line.price, line.count)),
     ZERO,
   );
-  const coupons = listOfferingCoupons(catalogIndex, { offering, today, trip });
+  const coupons = listRedeemableCoupons(catalogIndex, { offering, today, visitDate });
   const { coupon, saving } = findBestCoupon(coupons, fares);
 
   let total = fares.minus(saving);
   if (offering.bookingFee) total = total.plus(offering.bookingFee);
   if (offering.taxPercent) total = total.times(Decimal.add(100, offering.taxPercent)).div(100);
   return { total: roundToCents(total), coupon, fares: roundToCents(fares), fareLines };
+}
+
+/** Returns the quote (see calculateQuote) for the earliest visit during `trip`, which is optional. */
+export function calculateGroupTotal(catalogIndex, { offeringId, members, today, trip }) {
+  const offering = catalogIndex.getOffering(offeringId);
+  if (!offering) throw new Error(`No offering has offeringId "${offeringId}"`);
+  const visitDate = getEarliestVisitDate({ today, trip });
+  return calculateQuote(catalogIndex, { offering, members, today, visitDate });
 }
 
 /**

@@ -1,0 +1,79 @@
+import { convertMinutesToTime, convertTimeToMinutes } from './dates.js';
+import { findFailures } from './eligibility.js';
+import { isAdult } from './filterActivities.js';
+import { findSlotChange } from './itinerarySlots.js';
+import { isFreeActivity, listAdvisoriesInSeason } from './placeSummary.js';
+import { calculateQuote } from './pricing.js';
+
+const UNKNOWN_COST = { total: null, coupon: null };
+const NO_COST = { total: '0.00', coupon: null };
+const WARNING_KINDS = ['hazard', 'reservation'];
+
+function findListingChange(catalogIndex, { stop, place, offering }) {
+  if (!place) return { type: 'placeRemoved' };
+  if (offering) return null;
+  if (stop.offeringId) return { type: 'offeringRemoved' };
+  return catalogIndex.getOfferings(place.id).length > 0 ? { type: 'operatorNeeded' } : null;
+}
+
+function listGroupChanges({ stop, option, participants }) {
+  const changes = [];
+  const removedCount = stop.memberIds.length - participants.length;
+  if (removedCount > 0) changes.push({ type: 'memberRemoved', count: removedCount });
+  if (participants.length === 0) changes.push({ type: 'noParticipants' });
+  else if (!participants.some(isAdult)) changes.push({ type: 'noAdult' });
+
+  const failures = option ? findFailures(option.limits, participants) : [];
+  if (failures.length > 0) changes.push({ type: 'ineligible', failures });
+  return changes;
+}
+
+function calculateCost(catalogIndex, { stop, place, option, participants, today }) {
+  const { offering } = option;
+  if (!offering) return isFreeActivity(place, [option]) ? NO_COST : UNKNOWN_COST;
+  if (participants.length === 0) return UNKNOWN_COST;
+  const booking = { offering, members: participants, today, visitDate: stop.date };
+  return calculateQuote(catalogIndex, booking);
+}
+
+function calculateEndTime(stop, offering) {
+  if (!stop.time || !offering?.durationMin) return null;
+  return convertMinutesToTime(convertTimeToMinutes(stop.time) + offering.durationMin);
+}
+
+function listAdvisoryWarnings(catalogIndex, { placeId, day }) {
+  return listAdvisoriesInSeason(catalogIndex, { placeId, days: [day] })
+    .filter((advisory) => WARNING_KINDS.includes(advisory.kind))
+    .map((advisory) => ({ type: advisory.kind, advisory }));
+}
+
+/**
+ * Evaluates one stored stop against the current catalog and group, as
+ * `{ stop, place, offering, participants, endTime, cost, coupon, changes, warnings }`.
+ * `day` is the day record (see createDay) of `stop.date`.
+ */
+export function evaluateStop(catalogIndex, { stop, day, members, isOutsideTrip, today }) {
+  const place = catalogIndex.getPlace(stop.placeId);
+  const option = place && catalogIndex.getOption(place.id, stop.offeringId);
+  const offering = option?.offering ?? null;
+  const participants = members.filter((member) => stop.memberIds.includes(member.id));
+  const listingChange = findListingChange(catalogIndex, { stop, place, offering });
+  const { total: cost, coupon } = listingChange
+    ? UNKNOWN_COST
+    : calculateCost(catalogIndex, { stop, place, option, participants, today });
+
+  // Without a listing or a participant there is no price to compare, and another change says why.
+  const isPriceComparable = !listingChange && participants.length > 0 && stop.date >= today;
+  const hasNewPrice = isPriceComparable && cost !== stop.plannedTotal;
+  const changes = [
+    listingChange,
+    isOutsideTrip && { type: 'outsideTrip' },
+    option && findSlotChange(catalogIndex, { stop, option, day }),
+    ...listGroupChanges({ stop, option, participants }),
+    hasNewPrice && { type: 'priceChanged', previousTotal: stop.plannedTotal },
+  ].filter(Boolean);
+
+  const endTime = calculateEndTime(stop, offering);
+  const warnings = place ? listAdvisoryWarnings(catalogIndex, { placeId: place.id, day }) : [];
+  return { stop, place, offering, participants, endTime, cost, coupon, changes, warnings };
+}
