@@ -1,0 +1,233 @@
+import {
+  ALL_DAY_HOURS,
+  BREAKFAST_HOURS,
+  DINNER_HOURS,
+  LATE_HOURS,
+  LUNCH_HOURS,
+  SPLIT_HOURS,
+} from '../presets.js';
+
+/** Templates of the sample food places. */
+export const CUISINES = [
+  {
+    name: 'Hawaiian',
+    scenes: ['plate-lunch'],
+    nameSuffixes: ['Kitchen', 'Plate Lunch', 'Lunch Wagon', 'Local Grinds', 'Diner'],
+    priceLevels: [1, 2],
+    schedules: [LUNCH_HOURS, ALL_DAY_HOURS],
+    descriptions: [
+      'Kālua pig, laulau and lomi salmon, with poi from a family taro patch.',
+      'Two scoops of rice, macaroni salad and a choice of eight mains, from chicken katsu to loco moco.',
+      'A plantation-era lunchroom where the beef stew has not changed in forty years.',
+    ],
+    tips: [
+      'One plate feeds two light eaters. Ask for the mini size.',
+      'The laulau is usually gone by one o’clock.',
+      'Order the gravy all over.',
+    ],
+  },
+  {
+    name: 'Poke',
+    scenes: ['poke-bowl'],
+    nameSuffixes: ['Poke', 'Poke Bar', 'Fish Counter', 'Poke Shack', 'Bowls'],
+    priceLevels: [1, 2],
+    schedules: [LUNCH_HOURS, ALL_DAY_HOURS],
+    descriptions: [
+      'A dozen kinds of poke by the pound or over warm rice, cut from the morning’s catch.',
+      'Build a bowl from shoyu ʻahi, spicy salmon or tako, with seaweed salad and pickled ginger.',
+      'A deli case at the back of a small market, restocked through the day.',
+    ],
+    tips: [
+      'Ask which fish is fresh and which was frozen. They will tell you.',
+      'You can taste before you choose.',
+      'Half-and-half bowls cost the same.',
+    ],
+  },
+  {
+    name: 'Shave ice',
+    scenes: ['shave-ice'],
+    nameSuffixes: ['Shave Ice', 'Ice Hut', 'Snow Shack', 'Ice & Cream', 'Sweet Ice'],
+    priceLevels: [1],
+    schedules: [ALL_DAY_HOURS, LUNCH_HOURS],
+    descriptions: [
+      'Ice as fine as snow, with syrups cooked from island fruit.',
+      'Forty flavors, macadamia ice cream underneath and sweet cream on top.',
+      'A roadside window known for lilikoʻi, coconut and li hing mui.',
+    ],
+    tips: [
+      'The small is large. Two children can share one.',
+      'Add the snow cap and azuki beans.',
+      'The line is shortest before noon.',
+    ],
+  },
+  {
+    name: 'Mexican',
+    scenes: ['tacos'],
+    nameSuffixes: ['Tacos', 'Taquería', 'Cantina', 'Taco Truck', 'Burritos'],
+    priceLevels: [1, 2],
+    schedules: [ALL_DAY_HOURS, LATE_HOURS],
+    descriptions: [
+      'Grilled fish tacos on handmade tortillas, with mango salsa and cabbage.',
+      'Burritos the size of a forearm, filled with kālua pork or black beans and sweet potato.',
+      'Street tacos, fresh chips and a salsa bar that runs from mild to Hawaiian chili pepper.',
+    ],
+    tips: [
+      'Two tacos make a lunch.',
+      'The green salsa is hotter than the red.',
+      'Call ahead, and your order will be waiting.',
+    ],
+  },
+  {
+    name: 'Noodles',
+    scenes: ['noodles'],
+    nameSuffixes: ['Saimin', 'Noodle House', 'Ramen', 'Noodle Bar', 'Noodle Shop'],
+    priceLevels: [1, 2],
+    schedules: [SPLIT_HOURS, LATE_HOURS],
+    descriptions: [
+      'Saimin in a clear shrimp broth, with wontons and barbecue sticks on the side.',
+      'Ramen with a broth that simmers overnight, served at a long wooden counter.',
+      'Fried noodles, dumplings and big steaming bowls for a rainy day.',
+    ],
+    tips: [
+      'Mix hot mustard with shoyu for dipping.',
+      'Counter seats turn over quickly, so the wait is shorter than it looks.',
+      'They will split a bowl for children.',
+    ],
+  },
+  {
+    name: 'Japanese',
+    scenes: ['sushi'],
+    nameSuffixes: ['Sushi', 'Izakaya', 'Sushi Bar', 'Bento', 'Hand Rolls'],
+    priceLevels: [2, 3, 4],
+    schedules: [DINNER_HOURS, SPLIT_HOURS],
+    descriptions: [
+      'Nigiri and sashimi from local boats, with a short list of hot dishes.',
+      'Small plates, skewers and rolls in a lively room with paper lanterns.',
+      'The chef’s choice changes nightly with what the fishermen bring in.',
+    ],
+    tips: [
+      'Sit at the counter and ask what came in today.',
+      'The early seating is the quiet one.',
+      'There is a plain cucumber roll and teriyaki for cautious eaters.',
+    ],
+  },
+  {
+    name: 'Burgers',
+    scenes: ['burger'],
+    nameSuffixes: ['Burgers', 'Burger Shack', 'Drive-In', 'Grill', 'Burger Stand'],
+    priceLevels: [1, 2],
+    schedules: [ALL_DAY_HOURS, LATE_HOURS],
+    descriptions: [
+      'Grass-fed island beef on a taro bun, with thick shakes and garlic fries.',
+      'A walk-up window serving teriyaki burgers with grilled pineapple.',
+      'Smashed patties, a good taro veggie burger and onion rings by the basket.',
+    ],
+    tips: [
+      'One order of fries is enough for the table.',
+      'Guard your lunch from the chickens.',
+      'Any burger can be made as a lettuce wrap.',
+    ],
+  },
+  {
+    name: 'Pizza',
+    scenes: ['pizza'],
+    nameSuffixes: ['Pizza', 'Pizzeria', 'Wood Oven', 'Pizza Kitchen', 'Slice Shop'],
+    priceLevels: [2, 3],
+    schedules: [DINNER_HOURS, LATE_HOURS, ALL_DAY_HOURS],
+    descriptions: [
+      'Blistered pies from a kiawe-fired oven, topped with vegetables from nearby farms.',
+      'Big slices, garlic knots and salads that a whole family can share.',
+      'Sourdough crusts with smoked pork, sweet onion and, if you insist, pineapple.',
+    ],
+    tips: [
+      'Order before sunset and take it to the beach.',
+      'Gluten-free crusts come in one size.',
+      'Children get a ball of dough to play with.',
+    ],
+  },
+  {
+    name: 'Coffee',
+    scenes: ['coffee'],
+    nameSuffixes: ['Coffee', 'Roasters', 'Espresso', 'Coffee House', 'Café'],
+    priceLevels: [1, 2],
+    schedules: [BREAKFAST_HOURS],
+    descriptions: [
+      'Island-grown beans roasted in the back, with banana bread and breakfast sandwiches.',
+      'Espresso, cold brew and a porch made for watching the town wake up.',
+      'A tiny counter that pours macadamia lattes for surfers from first light.',
+    ],
+    tips: [
+      'It opens early enough for jet-lagged families.',
+      'Bring your own cup for a discount.',
+      'The bags of beans make good gifts.',
+    ],
+  },
+  {
+    name: 'Bakery',
+    scenes: ['bakery'],
+    nameSuffixes: ['Bakery', 'Bakehouse', 'Malasadas', 'Bread Co.', 'Pie Shop'],
+    priceLevels: [1, 2],
+    schedules: [BREAKFAST_HOURS, LUNCH_HOURS],
+    descriptions: [
+      'Malasadas fried to order and rolled in sugar, plain or filled with haupia.',
+      'Sourdough, guava danishes and sandwiches to take on the trail.',
+      'Lilikoʻi chiffon pie by the slice, and sweet bread still warm at opening time.',
+    ],
+    tips: [
+      'The best things sell out by nine.',
+      'Whole pies need a day’s notice.',
+      'Yesterday’s loaves are half price.',
+    ],
+  },
+  {
+    name: 'Seafood',
+    scenes: ['grilled-fish'],
+    nameSuffixes: ['Fish House', 'Seafood Grill', 'Catch', 'Fish & Chips', 'Supper Club'],
+    priceLevels: [2, 3, 4],
+    schedules: [DINNER_HOURS, SPLIT_HOURS],
+    descriptions: [
+      'The day’s catch grilled, blackened or crusted with macadamia nuts, on an open-air terrace.',
+      'Garlic shrimp, seared ʻahi and a chowder that regulars drive across the island for.',
+      'A candlelit room where the menu names the boat that caught each fish.',
+    ],
+    tips: [
+      'Ask for a table on the rail, half an hour before sunset.',
+      'The bar menu has the same fish for less.',
+      'Leave room for the coconut cake.',
+    ],
+  },
+  {
+    name: 'Juice and bowls',
+    scenes: ['fruit-bowl'],
+    nameSuffixes: ['Juice Bar', 'Smoothies', 'Fruit Stand', 'Açaí', 'Juicery'],
+    priceLevels: [1, 2],
+    schedules: [BREAKFAST_HOURS, LUNCH_HOURS],
+    descriptions: [
+      'Açaí bowls piled with papaya, apple bananas and local honey.',
+      'Smoothies and fresh-pressed cane juice from a stand at the edge of the orchard.',
+      'Cold coconuts, green juices and a short vegan lunch menu.',
+    ],
+    tips: [
+      'Hand back your coconut, and they will split it so that you can eat the meat.',
+      'Ask what is ripe today.',
+      'Bowls melt fast, so eat in the shade.',
+    ],
+  },
+  {
+    name: 'Thai and Indian',
+    scenes: ['curry'],
+    nameSuffixes: ['Curry House', 'Spice Kitchen', 'Curry Pot', 'Curry Cart', 'Spice Garden'],
+    priceLevels: [2, 3],
+    schedules: [SPLIT_HOURS, DINNER_HOURS],
+    descriptions: [
+      'Coconut curries made with island fish, and herbs from the garden out back.',
+      'A family kitchen with a long vegetarian menu and flatbread baked to order.',
+      'Three curries a day, served over jasmine rice with green papaya salad.',
+    ],
+    tips: [
+      'Medium is properly hot.',
+      'Dishes are sized for sharing.',
+      'Most of the menu can be made vegan.',
+    ],
+  },
+];

@@ -1,0 +1,107 @@
+/** Approximate town centers, and the terrains that sample places near each town may have. */
+export const TOWNS = [
+  {
+    name: 'Hanalei',
+    region: 'north',
+    lat: 22.2017,
+    lng: -159.5031,
+    terrains: ['town', 'shore', 'harbor', 'river'],
+  },
+  {
+    name: 'Princeville',
+    region: 'north',
+    lat: 22.2176,
+    lng: -159.4789,
+    terrains: ['town', 'shore', 'upland', 'airfield'],
+  },
+  {
+    name: 'Kīlauea',
+    region: 'north',
+    lat: 22.2094,
+    lng: -159.4068,
+    terrains: ['town', 'shore', 'upland', 'farmland'],
+  },
+  {
+    name: 'Anahola',
+    region: 'east',
+    lat: 22.1423,
+    lng: -159.3139,
+    terrains: ['shore', 'farmland'],
+  },
+  {
+    name: 'Kapaʻa',
+    region: 'east',
+    lat: 22.0883,
+    lng: -159.3152,
+    terrains: ['town', 'shore', 'upland', 'farmland'],
+  },
+  {
+    name: 'Wailua',
+    region: 'east',
+    lat: 22.0492,
+    lng: -159.3352,
+    terrains: ['town', 'shore', 'river'],
+  },
+  {
+    name: 'Līhuʻe',
+    region: 'east',
+    lat: 21.9741,
+    lng: -159.3649,
+    terrains: ['town', 'harbor', 'river', 'airfield'],
+  },
+  {
+    name: 'Kōloa',
+    region: 'south',
+    lat: 21.9024,
+    lng: -159.4642,
+    terrains: ['town', 'upland', 'farmland'],
+  },
+  {
+    name: 'Poʻipū',
+    region: 'south',
+    lat: 21.8735,
+    lng: -159.4486,
+    terrains: ['town', 'shore', 'harbor'],
+  },
+  {
+    name: 'Kalāheo',
+    region: 'south',
+    lat: 21.9242,
+    lng: -159.5269,
+    terrains: ['town', 'upland', 'farmland'],
+  },
+  {
+    name: 'ʻEleʻele',
+    region: 'west',
+    lat: 21.9074,
+    lng: -159.5832,
+    terrains: ['harbor', 'farmland'],
+  },
+  {
+    name: 'Hanapēpē',
+    region: 'west',
+    lat: 21.9073,
+    lng: -159.5944,
+    terrains: ['town', 'shore', 'airfield'],
+  },
+  {
+    name: 'Waimea',
+    region: 'west',
+    lat: 21.9571,
+    lng: -159.6689,
+    terrains: ['town', 'river', 'farmland'],
+  },
+  { name: 'Kekaha', region: 'west', lat: 21.9669, lng: -159.7119, terrains: ['shore', 'harbor'] },
+  { name: 'Kōkeʻe', region: 'canyon', lat: 22.13, lng: -159.6585, terrains: ['upland'] },
+];
+
+/** The second word of a fictional site's name, by terrain: "Ironwood Cove". */
+export const SITE_NOUNS = {
+  airfield: ['Peak', 'Crater', 'Cliffs', 'Falls'],
+  farmland: ['Farm', 'Grove', 'Acres', 'Estate'],
+  harbor: ['Bay', 'Reef', 'Point', 'Coast'],
+  river: ['River', 'Stream', 'Bend', 'Landing'],
+  shore: ['Cove', 'Beach', 'Sands', 'Point'],
+  town: ['Lane', 'House', 'Court', 'Hall'],
+  upland: ['Ridge', 'Valley', 'Gulch', 'Hill'],
+};

@@ -1,0 +1,33 @@
+import { createHash } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import { z } from 'zod';
+import { CONNECTION_FAILURES, DOWNLOAD_FAILURES } from './failures.js';
+
+const deletionSchema = z.object({ installId: z.guid() });
+
+function createReference(installId) {
+  const hash = createHash('sha256').update(installId.toLowerCase()).digest('hex').toUpperCase();
+  return `DEL-${hash.slice(0, 4)}-${hash.slice(4, 8)}`;
+}
+
+export async function registerApiRoutes(server, { state }) {
+  server.addHook('preHandler', async (request, reply) => {
+    const { delayMs, failure } = state.switches;
+    if (delayMs > 0) await setTimeout(delayMs, undefined, { ref: false });
+    reply.header('cache-control', 'no-cache');
+    return CONNECTION_FAILURES[failure]?.(reply);
+  });
+
+  server.get('/catalog/meta', async () => state.catalog.meta);
+
+  server.get('/catalog', async (request, reply) => {
+    const sendFailure = DOWNLOAD_FAILURES[state.switches.failure];
+    return sendFailure ? sendFailure(reply, state.catalog) : state.catalog;
+  });
+
+  server.post('/deletion', async (request, reply) => {
+    const result = deletionSchema.safeParse(request.body);
+    if (!result.success) return reply.code(400).send({ message: z.prettifyError(result.error) });
+    return { reference: createReference(result.data.installId) };
+  });
+}
