@@ -1,0 +1,5 @@
+export const clock = {
+  getNow() {
+    return new Date();
+  },
+};

@@ -1,0 +1,7 @@
+import { randomUUID } from 'expo-crypto';
+
+export const ids = {
+  createUuid() {
+    return randomUUID();
+  },
+};
