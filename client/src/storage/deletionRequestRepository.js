@@ -1,0 +1,18 @@
+/** Reads and writes the latest server-side deletion request. A row without a reference is queued. */
+export function createDeletionRequestRepository(database) {
+  return {
+    async getRequest() {
+      const row = await database.getFirstAsync('SELECT reference FROM deletion_request');
+      if (!row) return null;
+      if (row.reference === null) return { status: 'queued' };
+      return { status: 'acknowledged', reference: row.reference };
+    },
+
+    async saveRequest({ reference = null }) {
+      await database.runAsync(
+        'INSERT OR REPLACE INTO deletion_request (id, reference) VALUES (1, ?)',
+        [reference],
+      );
+    },
+  };
+}
