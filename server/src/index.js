@@ -1,2 +1,3 @@
 export { SheetError } from './sheets/errors.js';
 export { readCatalogSheets, readSheets } from './sheets/readSheets.js';
+export { writeSheets } from './sheets/writeSheets.js';

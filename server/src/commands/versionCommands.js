@@ -1,0 +1,50 @@
+import { getHawaiiDate, getHawaiiTime } from '@kakou/core';
+import { InvalidArgumentError } from 'commander';
+import { listVersions } from '../database/catalogVersions.js';
+import { exportContent } from '../publishing/exportContent.js';
+import { formatPublication } from '../publishing/formatDiff.js';
+import { rollBackToVersion } from '../publishing/publish.js';
+import { withDatabase } from './withDatabase.js';
+
+export function addVersionCommands(program) {
+  program
+    .command('export')
+    .description('write the published catalog as sheets')
+    .argument('<path>', 'a directory for CSV sheets, or an .xlsx workbook')
+    .option('--from <version>', 'the version to export (default: the newest)', parseVersion)
+    .option('--force', 'overwrite existing sheets')
+    .action(runExport);
+
+  program.command('versions').description('list the published versions').action(runVersions);
+
+  program
+    .command('rollback')
+    .description("publish an earlier version's content as a new version")
+    .argument('<version>', 'the version to restore', parseVersion)
+    .action(runRollback);
+}
+
+function parseVersion(text) {
+  if (!/^[1-9]\d{0,8}$/.test(text)) throw new InvalidArgumentError('Expected a version number.');
+  return Number(text);
+}
+
+async function runExport(path, { from, force }) {
+  const version = await withDatabase((pool) => exportContent(pool, path, { version: from, force }));
+  console.log(`Exported version ${version} to ${path}.`);
+}
+
+async function runVersions() {
+  const versions = await withDatabase(listVersions);
+  console.log(versions.map(formatVersion).join('\n') || 'Nothing is published yet.');
+}
+
+function formatVersion({ version, publishedAt, placeCount, restoredVersion }) {
+  const time = `${getHawaiiDate(publishedAt)} ${getHawaiiTime(publishedAt)} HST`;
+  const note = restoredVersion ? `  rollback to ${restoredVersion}` : '';
+  return `${String(version).padStart(4)}  ${time}  places: ${placeCount}${note}`;
+}
+
+async function runRollback(version) {
+  console.log(formatPublication(await withDatabase((pool) => rollBackToVersion(pool, version))));
+}

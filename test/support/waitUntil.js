@@ -1,0 +1,14 @@
+import { setTimeout } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 50;
+
+/** Calls `getValue` until it returns a truthy value, and returns that value. */
+export async function waitUntil(getValue, { timeoutMs = 30_000 } = {}) {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) return value;
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Timeout after ${timeoutMs} ms, waiting for ${getValue}`);
+}
