@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { version } = require('./package.json');
 
+const APP_NAME = 'Kākou';
 const APPLICATION_ID = 'app.kakou.guide';
 const BRAND_COLOR = '#1E3A5F';
 
@@ -17,7 +18,8 @@ const LOCATION_OPTIONS = {
     'Kākou uses your location to show what is near you. It never leaves your phone.',
   locationAlwaysAndWhenInUsePermission: false,
   locationAlwaysPermission: false,
-  motionUsagePermission: false,
+  // expo-location links CoreMotion, so App Store Connect rejects a binary without this (ITMS-90683).
+  motionUsagePermission: 'Kākou does not read or store your motion and fitness activity.',
 };
 
 /**
@@ -29,7 +31,7 @@ function createAppConfig({ clientDirectory, serverUrl, mapKeys = {} }) {
   const resolvePath = (filePath) => `./${path.posix.join(clientDirectory, filePath)}`;
 
   return {
-    name: 'Kākou',
+    name: APP_NAME,
     slug: 'kakou',
     scheme: 'kakou',
     version,
@@ -40,6 +42,8 @@ function createAppConfig({ clientDirectory, serverUrl, mapKeys = {} }) {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
+      // The default is the Xcode target's name, from which prebuild drops the ā.
+      infoPlist: { CFBundleName: APP_NAME },
     },
     android: {
       package: APPLICATION_ID,
