@@ -1,0 +1,95 @@
+import { buildRssFeed, createChecker, startSite, stopSites } from './testSites.js';
+
+const ROAD_ITEM = '<guid>road</guid><title>Road reopens</title>';
+const CAFE_ITEM = '<guid>cafe</guid><title>New café</title>';
+
+afterEach(stopSites);
+
+/** Serves each of `versions` for one check, and returns the last report. */
+async function checkVersions(...versions) {
+  const site = await startSite();
+  const runCheck = createChecker({ feedUrls: [`${site.url}/feed`] });
+  let report;
+  for (const version of versions) {
+    site.routes['/feed'] = version;
+    report = await runCheck();
+  }
+  return report;
+}
+
+async function listNewEntries(...versions) {
+  const { updatedFeeds } = await checkVersions(...versions);
+  return updatedFeeds.flatMap((feed) => feed.entries);
+}
+
+test('stores the entries of a feed without reporting them on the first check', async () => {
+  const report = await checkVersions(buildRssFeed(ROAD_ITEM));
+
+  expect(report).toMatchObject({ feedCount: 1, firstCheckCount: 1, updatedFeeds: [] });
+});
+
+test('reports only the new entry of an RSS feed', async () => {
+  const entries = await listNewEntries(buildRssFeed(ROAD_ITEM), buildRssFeed(CAFE_ITEM, ROAD_ITEM));
+
+  expect(entries).toMatchObject([{ title: 'New café' }]);
+});
+
+test('reports the title, link and date of a new Atom entry', async () => {
+  const buildAtomFeed = (entryXml) =>
+    `<feed xmlns="http://www.w3.org/2005/Atom">${entryXml}</feed>`;
+
+  const entries = await listNewEntries(
+    buildAtomFeed('<title>Parks</title>'),
+    buildAtomFeed(`<entry><id>trail</id><title>Trail closed</title>
+      <link href="https://example.com/trail"/><published>2030-06-01T20:00:00Z</published></entry>`),
+  );
+
+  expect(entries).toEqual([
+    {
+      title: 'Trail closed',
+      url: 'https://example.com/trail',
+      publishedAt: '2030-06-01T20:00:00.000Z',
+    },
+  ]);
+});
+
+test('uses the text of a post that has no title', async () => {
+  const post = '<guid>1</guid><description>&lt;p&gt;Closed &lt;b&gt;today&lt;/b&gt;</description>';
+
+  expect(await listNewEntries(buildRssFeed(), buildRssFeed(post))).toMatchObject([
+    { title: 'Closed today' },
+  ]);
+});
+
+test('distinguishes entries that have no id by their text', async () => {
+  const entries = await listNewEntries(
+    buildRssFeed('<title>Monday</title>'),
+    buildRssFeed('<title>Tuesday</title>', '<title>Monday</title>'),
+  );
+
+  expect(entries).toMatchObject([{ title: 'Tuesday' }]);
+});
+
+test('reports an entry that has an invalid date', async () => {
+  const item = `${CAFE_ITEM}<pubDate>soon</pubDate>`;
+
+  expect(await listNewEntries(buildRssFeed(), buildRssFeed(item))).toMatchObject([
+    { publishedAt: null },
+  ]);
+});
+
+test('does not report an entry that leaves the feed and returns', async () => {
+  const entries = await listNewEntries(
+    buildRssFeed(ROAD_ITEM),
+    buildRssFeed(),
+    buildRssFeed(ROAD_ITEM),
+  );
+
+  expect(entries).toEqual([]);
+});
+
+test('reports a response that is not a feed as unreadable', async () => {
+  const { failures } = await checkVersions('<html><body>Please sign in</body></html>');
+
+  expect(failures).toMatchObject([{ kind: 'unreadable', message: 'Not an RSS or Atom feed' }]);
+});
