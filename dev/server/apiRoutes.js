@@ -7,7 +7,7 @@ const deletionSchema = z.object({ installId: z.guid() });
 
 function createReference(installId) {
   const hash = createHash('sha256').update(installId.toLowerCase()).digest('hex').toUpperCase();
-  return `DEL-${hash.slice(0, 4)}-${hash.slice(4, 8)}`;
+  return hash.slice(0, 12).match(/.{4}/g).join('-');
 }
 
 export async function registerApiRoutes(server, { state }) {
@@ -25,9 +25,13 @@ export async function registerApiRoutes(server, { state }) {
     return sendFailure ? sendFailure(reply, state.catalog) : state.catalog;
   });
 
+  // The content server answers an unknown content type with 400, not 415.
+  server.addContentTypeParser('*', { parseAs: 'buffer' }, async () => null);
+
   server.post('/deletion', async (request, reply) => {
     const result = deletionSchema.safeParse(request.body);
-    if (!result.success) return reply.code(400).send({ message: z.prettifyError(result.error) });
+    if (!result.success)
+      return reply.code(400).send(new Error('Expected a JSON body whose installId is a UUID'));
     return { reference: createReference(result.data.installId) };
   });
 }

@@ -19,7 +19,11 @@ export function createFakeServer({ catalog }) {
   const server = Fastify({ bodyLimit: MAX_BODY_BYTES, forceCloseConnections: true });
 
   server.register(fastifyCors, { methods: ['GET', 'POST', 'PUT'] });
-  server.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  server.register(fastifyCompress, {
+    encodings: ['gzip'],
+    threshold: 0,
+    globalDecompression: false,
+  });
   server.register(fastifyStatic, {
     root: ARTWORK_DIRECTORY,
     prefix: '/photos/',
@@ -27,7 +31,10 @@ export function createFakeServer({ catalog }) {
   });
   server.register(registerApiRoutes, { state });
   server.register(registerSwitchRoutes, { state, prefix: '/dev' });
-  server.get('/health', async () => ({ status: 'ok' }));
+  server.get('/health', async () => ({
+    database: 'up',
+    catalogVersion: state.catalog.meta.version,
+  }));
 
   return server;
 }
