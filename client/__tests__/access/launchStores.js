@@ -32,9 +32,13 @@ export function flushPromises() {
 }
 
 /** Advances the clock and the timers together, as while the app is open. */
-export async function advanceTime(services, durationMs) {
-  services.clock.setNow(services.clock.getNow().getTime() + durationMs);
+export async function advanceTime({ clock }, durationMs) {
+  const offsetMs = clock.getNow().getTime() - jest.now();
+  const getTimerTime = () => new Date(jest.now() + offsetMs);
+  const clockSpy = jest.spyOn(clock, 'getNow').mockImplementation(getTimerTime);
   await jest.advanceTimersByTimeAsync(durationMs);
+  clockSpy.mockRestore();
+  clock.setNow(getTimerTime());
 }
 
 export async function enterForeground(services) {

@@ -30,7 +30,7 @@ function convertErrorToResult(error) {
  * `{ transactionId, purchasedAt, status: 'purchased' | 'pending' | 'revoked', receipt }`.
  */
 export function createBilling() {
-  const store = Platform.select({ ios: appStore, android: playStore });
+  const store = Platform.OS === 'ios' ? appStore : playStore;
   const subscribers = new Set();
   let isListening = false;
   let activeRequest = null;
