@@ -121,7 +121,7 @@ export async function createAccessStore({ services, entitlementDatabase }) {
     if (store.getState().product.status === 'unavailable') loadProduct();
   }
 
-  function start() {
+  function startMonitoring() {
     let wasOffline = false;
     const unsubscribeFunctions = [
       billing.subscribeToPurchases((purchase) => ledger.recordPurchases([purchase])),
@@ -151,7 +151,7 @@ export async function createAccessStore({ services, entitlementDatabase }) {
     loadProduct,
     buyPass,
     restorePurchases,
-    start,
+    start: startMonitoring,
   }));
   return store;
 }
