@@ -30,6 +30,11 @@ export function toDateString(localDate) {
   return formatISO(localDate, { representation: 'date' });
 }
 
+/** Tells whether `value` is an existing date as YYYY-MM-DD. */
+export function isValidDate(value) {
+  return /^\d{4}-\d{2}-\d{2}$/.test(value) && !Number.isNaN(toLocalDate(value).getTime());
+}
+
 export function shiftDate(date, dayCount) {
   return toDateString(addDays(toLocalDate(date), dayCount));
 }

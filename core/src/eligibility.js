@@ -49,6 +49,7 @@ export function findFailures(limits, members) {
   for (const field in limits) {
     const checkMember = CHECKS_BY_FIELD[field];
     const limit = limits[field];
+    // An indexed loop: this is the hottest one, and iterators are slow without a JIT.
     for (let index = 0; index < members.length; index += 1) {
       const member = members[index];
       const rule = checkMember(member, limit);

@@ -1,13 +1,12 @@
-import { ADULT_AGE } from './constants.js';
 import { listDays } from './dates.js';
-import { findFailures, isMeasurementNeeded } from './eligibility.js';
+import { findFailures } from './eligibility.js';
 import { isRunningOn } from './schedule.js';
 
 /**
  * Returns a function that evaluates each option of a place against `members` and `trip`, as
  * `{ option, failures, runsDuringTrip, isMatch }`. Without a trip, every option runs.
  */
-function createOptionEvaluator(catalogIndex, { members, trip }) {
+export function createOptionEvaluator(catalogIndex, { members, trip }) {
   const tripDays = trip ? listDays(trip) : null;
   return (placeId) =>
     catalogIndex.getOptions(placeId).map((option) => {
@@ -44,10 +43,13 @@ export function filterActivities(catalogIndex, { members, trip }) {
 
   for (const place of catalogIndex.activities) {
     const evaluations = evaluatePlace(place.id);
-    const options = evaluations.filter(({ isMatch }) => isMatch).map(({ option }) => option);
-    if (options.length > 0) {
+    const matches = evaluations.filter(({ isMatch }) => isMatch);
+    if (matches.length > 0) {
       places.push(place);
-      optionsByPlaceId.set(place.id, options);
+      optionsByPlaceId.set(
+        place.id,
+        matches.map(({ option }) => option),
+      );
     } else {
       for (const rule of listFailedRules(evaluations)) {
         failureCounts[rule] = (failureCounts[rule] ?? 0) + 1;
@@ -55,63 +57,4 @@ export function filterActivities(catalogIndex, { members, trip }) {
     }
   }
   return { places, failureCounts, optionsByPlaceId };
-}
-
-function compareByCloseness(first, second) {
-  return (
-    second.eligibleMembers.length - first.eligibleMembers.length ||
-    Number(second.needsMeasurementOnly) - Number(first.needsMeasurementOnly)
-  );
-}
-
-/**
- * Lists the activities that run during `trip` and fit only some of `members`, at least one of
- * them an adult, as `{ place, option, eligibleMembers, failures, needsMeasurementOnly }`.
- * Those that take the most members come first.
- */
-export function findPartialMatches(catalogIndex, { members, trip }) {
-  const evaluatePlace = createOptionEvaluator(catalogIndex, { members, trip });
-  const partialMatches = [];
-
-  for (const place of catalogIndex.activities) {
-    const evaluations = evaluatePlace(place.id).filter(({ runsDuringTrip }) => runsDuringTrip);
-    if (evaluations.some(({ isMatch }) => isMatch)) continue;
-    const [closestMatch] = evaluations
-      .map(({ option, failures }) => ({
-        place,
-        option,
-        failures,
-        eligibleMembers: members.filter((member) => failures.every((f) => f.member !== member)),
-        needsMeasurementOnly: failures.every(isMeasurementNeeded),
-      }))
-      .filter(({ eligibleMembers }) => eligibleMembers.some(isAdult))
-      .sort(compareByCloseness);
-    if (closestMatch) partialMatches.push(closestMatch);
-  }
-  return partialMatches.sort(compareByCloseness);
-}
-
-export function isAdult(member) {
-  return member.ageYears >= ADULT_AGE;
-}
-
-/**
- * Lists the excluded activities that could match once missing measurements are entered, as
- * `{ member, rule, activityCount }` per member and measurement, the largest count first.
- */
-export function countMissingMeasurements(catalogIndex, { members, trip }) {
-  const evaluatePlace = createOptionEvaluator(catalogIndex, { members, trip });
-  const entriesByKey = new Map();
-
-  for (const place of catalogIndex.activities) {
-    const evaluations = evaluatePlace(place.id).filter(({ runsDuringTrip }) => runsDuringTrip);
-    if (evaluations.some(({ isMatch }) => isMatch)) continue;
-    const candidate = evaluations.find(({ failures }) => failures.every(isMeasurementNeeded));
-    for (const { member, rule } of candidate?.failures ?? []) {
-      const key = `${member.id} ${rule}`;
-      const activityCount = (entriesByKey.get(key)?.activityCount ?? 0) + 1;
-      entriesByKey.set(key, { member, rule, activityCount });
-    }
-  }
-  return [...entriesByKey.values()].sort((a, b) => b.activityCount - a.activityCount);
 }

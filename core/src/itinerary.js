@@ -1,6 +1,6 @@
 import { createDay, listDays } from './dates.js';
 import { evaluateStop } from './itineraryStop.js';
-import { sumAmounts } from './pricing.js';
+import { sumAmounts } from './money.js';
 import { compareStrings } from './text.js';
 
 const MINUTE_MS = 60_000;

@@ -1,7 +1,7 @@
 import { convertMinutesToTime, convertTimeToMinutes } from './dates.js';
 import { findFailures } from './eligibility.js';
-import { isAdult } from './filterActivities.js';
 import { findSlotChange } from './itinerarySlots.js';
+import { isAdult } from './members.js';
 import { isFreeActivity, listAdvisoriesInSeason } from './placeSummary.js';
 import { calculateQuote } from './pricing.js';
 

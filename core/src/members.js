@@ -1,3 +1,4 @@
+import { ADULT_AGE } from './constants.js';
 import {
   convertCmToFeetAndInches,
   convertInchesToCm,
@@ -18,6 +19,10 @@ const RANGE_MESSAGES = {
     weightKg: 'Enter a weight from 5 to 661 lb.',
   },
 };
+
+export function isAdult(member) {
+  return member.ageYears >= ADULT_AGE;
+}
 
 function isInRange(value, min, max) {
   return value >= min && value <= max;
@@ -49,9 +54,9 @@ export function validateMember(member, unitSystem = 'metric') {
 
 /** Reads typed text with a decimal point or comma. Returns null if blank, NaN if not a number. */
 export function parseTypedNumber(text) {
-  const compactText = text.replace(/\s/g, '').replace(',', '.');
-  if (compactText === '') return null;
-  return /^(\d+\.?\d{0,2}|\.\d{1,2})$/.test(compactText) ? Number(compactText) : NaN;
+  const numberText = text.trim().replace(',', '.');
+  if (numberText === '') return null;
+  return /^(\d+\.?\d{0,2}|\.\d{1,2})$/.test(numberText) ? Number(numberText) : NaN;
 }
 
 function formatNumber(value) {

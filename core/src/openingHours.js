@@ -76,8 +76,9 @@ function findNextOpening(catalogIndex, placeId, { time, day: today }) {
  */
 export function getOpeningStatus(catalogIndex, { placeId, now }) {
   if (catalogIndex.getOpeningHours(placeId).length === 0) return null;
-  if (catalogIndex.getPlace(placeId)?.status !== 'open')
+  if (catalogIndex.getPlace(placeId)?.status !== 'open') {
     return { isOpen: false, nextOpening: null };
+  }
 
   const moment = createHawaiiMoment(now);
   const openPeriod = findOpenPeriod(catalogIndex, placeId, moment);

@@ -1,18 +1,13 @@
-import Decimal from 'decimal.js';
 import { selectApplicableRows } from './catalogIndex.js';
 import { getEarliestVisitDate, isCouponRedeemable } from './coupons.js';
 import { evaluateOptions } from './filterActivities.js';
-
-const ZERO = new Decimal(0);
-
-function roundToCents(amount) {
-  return amount.toFixed(2, Decimal.ROUND_HALF_UP);
-}
-
-/** Adds decimal strings exactly, and returns the sum with two decimals. */
-export function sumAmounts(amounts) {
-  return roundToCents(amounts.reduce((sum, amount) => sum.plus(amount), ZERO));
-}
+import {
+  calculatePercentage,
+  parseCatalogAmount,
+  roundToCents,
+  sumDecimals,
+  ZERO,
+} from './money.js';
 
 /** Returns the `{ maxAge, price }` bands of `offering`, `childPrice` included, youngest first. */
 export function listFareBands(catalogIndex, offering) {
@@ -37,8 +32,10 @@ function listFareLines(catalogIndex, offering, members) {
 }
 
 function calculateSaving(coupon, fares) {
-  const percentSaving = coupon.percentOff ? fares.times(coupon.percentOff).div(100) : ZERO;
-  const amountSaving = coupon.amountOff ? Decimal.min(coupon.amountOff, fares) : ZERO;
+  const percentSaving = coupon.percentOff ? calculatePercentage(fares, coupon.percentOff) : ZERO;
+  const amountSaving = coupon.amountOff
+    ? parseCatalogAmount(coupon.amountOff).clamp(ZERO, fares)
+    : ZERO;
   return percentSaving.gt(amountSaving) ? percentSaving : amountSaving;
 }
 
@@ -63,31 +60,37 @@ export function listOfferingCoupons(catalogIndex, { offering, today, trip }) {
   return listRedeemableCoupons(catalogIndex, { offering, today, visitDate });
 }
 
+function calculateLineAmount({ price, count }) {
+  return count === 1 ? parseCatalogAmount(price) : parseCatalogAmount(price).times(count);
+}
+
 /**
  * Returns `{ total, coupon, fares, fareLines }` for one booking made `today` for `visitDate`, where
  * total = (fares − best saving + bookingFee) × (1 + taxPercent / 100), rounded half up once.
+ * `fares` is a Decimal.
  */
 export function calculateQuote(catalogIndex, { offering, members, today, visitDate }) {
   const fareLines = listFareLines(catalogIndex, offering, members);
-  const fares = fareLines.reduce(
-    (sum, line) => sum.plus(Decimal.mul(line.price, line.count)),
-    ZERO,
-  );
+  const fares = sumDecimals(fareLines.map(calculateLineAmount));
   const coupons = listRedeemableCoupons(catalogIndex, { offering, today, visitDate });
   const { coupon, saving } = findBestCoupon(coupons, fares);
 
-  let total = fares.minus(saving);
-  if (offering.bookingFee) total = total.plus(offering.bookingFee);
-  if (offering.taxPercent) total = total.times(Decimal.add(100, offering.taxPercent)).div(100);
-  return { total: roundToCents(total), coupon, fares: roundToCents(fares), fareLines };
+  let total = coupon ? fares.minus(saving) : fares;
+  if (offering.bookingFee) total = total.plus(parseCatalogAmount(offering.bookingFee));
+  if (offering.taxPercent) total = total.plus(calculatePercentage(total, offering.taxPercent));
+  return { total: roundToCents(total), coupon, fares, fareLines };
 }
 
-/** Returns the quote (see calculateQuote) for the earliest visit during `trip`, which is optional. */
+/**
+ * Returns the quote (see calculateQuote) for the earliest visit during the optional `trip`, with
+ * `fares` as a decimal string.
+ */
 export function calculateGroupTotal(catalogIndex, { offeringId, members, today, trip }) {
   const offering = catalogIndex.getOffering(offeringId);
   if (!offering) throw new Error(`No offering has offeringId "${offeringId}"`);
   const visitDate = getEarliestVisitDate({ today, trip });
-  return calculateQuote(catalogIndex, { offering, members, today, visitDate });
+  const quote = calculateQuote(catalogIndex, { offering, members, today, visitDate });
+  return { ...quote, fares: roundToCents(quote.fares) };
 }
 
 /**

@@ -4,17 +4,23 @@ import { normalizeText } from './text.js';
 
 export const MAX_QUERY_LENGTH = 100;
 const MIN_TYPO_TERM_LENGTH = 4;
+const FIELDS = ['name', 'keywords'];
 
-const splitTerms = MiniSearch.getDefault('tokenize');
+const splitWords = MiniSearch.getDefault('tokenize');
 const searchIndexes = new WeakMap();
+
+// Signs and operators write both "Nā Pali" and "Nāpali", so either is indexed as both.
+function listIndexTerms(text) {
+  return splitWords(normalizeText(text).replace(/\bna ?pali\b/g, 'na pali napali'));
+}
 
 /** Builds the search index of a catalog on first use. Call it early to keep typing instant. */
 export function prepareSearchIndex(catalogIndex) {
   if (!searchIndexes.has(catalogIndex)) {
     const searchIndex = new MiniSearch({
-      fields: ['name', 'keywords'],
-      tokenize: (text) => splitTerms(normalizeText(text)),
-      searchOptions: { boost: { name: 4 }, prefix: true },
+      fields: FIELDS,
+      tokenize: listIndexTerms,
+      searchOptions: { tokenize: splitWords, boost: { name: 4 }, prefix: true },
     });
     for (const { id, name, category, region } of catalogIndex.places) {
       const providerNames = catalogIndex.getOfferings(id).map((row) => row.providerName);
@@ -45,13 +51,15 @@ function createTypoQuery(term) {
 /**
  * Returns the places that match every term of `query`, best match first. A term matches a prefix
  * of a word in the name, category, region or an operator; failing that, a word with one typo.
+ * A query of one letter matches names only, since nearly every place has a keyword for it.
  */
 export function searchCatalog(catalogIndex, query) {
-  const terms = splitTerms(normalizeText(query.slice(0, MAX_QUERY_LENGTH))).filter(Boolean);
+  const terms = splitWords(normalizeText(query.slice(0, MAX_QUERY_LENGTH))).filter(Boolean);
   if (terms.length === 0) return [];
 
   const searchIndex = prepareSearchIndex(catalogIndex);
-  let results = searchIndex.search({ combineWith: 'AND', queries: terms });
+  const fields = terms.join('').length === 1 ? ['name'] : FIELDS;
+  let results = searchIndex.search({ combineWith: 'AND', queries: terms, fields });
   if (results.length === 0) {
     results = searchIndex.search({ combineWith: 'AND', queries: terms.map(createTypoQuery) });
   }

@@ -1,5 +1,5 @@
 import { MAX_TRIP_DAYS } from './constants.js';
-import { countDaysBetween } from './dates.js';
+import { countDaysBetween, isValidDate } from './dates.js';
 
 export function countTripDays({ startDate, endDate }) {
   return countDaysBetween(startDate, endDate) + 1;
@@ -8,9 +8,9 @@ export function countTripDays({ startDate, endDate }) {
 /** Returns the visitor's error message for each invalid field; an empty object if `trip` is valid. */
 export function validateTrip(trip) {
   const errors = {};
-  if (!trip.startDate) errors.startDate = 'Choose the day you arrive.';
-  if (!trip.endDate) errors.endDate = 'Choose the day you leave.';
-  if (!trip.startDate || !trip.endDate) return errors;
+  if (!isValidDate(trip.startDate)) errors.startDate = 'Choose the day you arrive.';
+  if (!isValidDate(trip.endDate)) errors.endDate = 'Choose the day you leave.';
+  if (errors.startDate || errors.endDate) return errors;
 
   const dayCount = countTripDays(trip);
   if (dayCount < 1) return { endDate: 'The end date can’t be before the start date.' };
