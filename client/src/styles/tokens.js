@@ -6,6 +6,7 @@ const sharedColors = {
   accent: '#FF9F1C',
   onAccent: '#172C43',
   star: '#D97D00',
+  switchOn: '#1E8250',
   shadow: 'rgba(13, 27, 43, 0.18)',
   scrim: 'rgba(13, 27, 43, 0.72)',
   scrimLight: 'rgba(13, 27, 43, 0.4)',

@@ -3,7 +3,7 @@ import { ARTWORK_IMAGES } from '../../assets/artwork';
 const SCENES_BY_CATEGORY = {
   tours: ['valley-lookout', 'red-dirt-road', 'garden', 'town'],
   hikes: ['trail-ridge', 'trail-forest', 'trail-coast'],
-  beaches: ['beach', 'beach-cove', 'beach-bay', 'beach-lagoon'],
+  beaches: ['beach', 'beach-bay', 'beach-dunes'],
   water: ['coast-sail', 'reef', 'river-kayak', 'surf'],
   air: ['helicopter'],
   free: ['valley-lookout', 'park', 'sea-cliffs', 'sunset'],

@@ -40,6 +40,13 @@ export function describeSaving(coupon) {
   return Number(coupon.amountOff) > 0 ? `${formatPrice(coupon.amountOff)} off` : null;
 }
 
+/** Returns the coupon's description, naming the operator if only one accepts it. */
+export function describeCoupon(catalogIndex, coupon) {
+  const providerName = catalogIndex.getOffering(coupon.offeringId)?.providerName;
+  const needsProvider = providerName && !coupon.description.includes(providerName);
+  return needsProvider ? `${providerName}: ${coupon.description}` : coupon.description;
+}
+
 /** Takes the result of getOpeningStatus. */
 export function describeOpeningStatus({ isOpen, closesAt, nextOpening }) {
   if (isOpen) return closesAt ? `Open until ${formatShortTime(closesAt)}` : 'Open 24 hours';

@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { IconButton } from './IconButton';
+
+export function BackButton(buttonProps) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-back"
+      label="Back"
+      onPress={() => navigation.goBack()}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useBottomInsets } from '../hooks/useBottomInsets';
+import { useCatalogRefresh } from '../hooks/useCatalogRefresh';
+import { SPACING } from '../styles/tokens';
+
+// A changed filter starts a new list, so the rows on screen must not be held in position.
+const NO_POSITION_ANCHOR = { disabled: true };
+
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
+/** A list that mounts only its visible cards, with pull to refresh. `isInTab` clears the tab bar. */
+export function CardList({ header, emptyView, isInTab = false, ...listProps }) {
+  const { aboveHomeBar, aboveTabBar } = useBottomInsets();
+  const paddingBottom = isInTab ? aboveTabBar : aboveHomeBar + SPACING.md;
+  return (
+    <FlashList
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={emptyView}
+      ItemSeparatorComponent={Separator}
+      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
+      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      {...useCatalogRefresh()}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  separator: { height: SPACING.md - 2 },
+});

@@ -1,0 +1,30 @@
+import { ACTIVITY_CATEGORY_NAMES } from '@kakou/core';
+import { Chip, ChipScroller } from './Chip';
+
+const CATEGORY_ICONS = {
+  tours: 'bus-outline',
+  hikes: 'trail-sign-outline',
+  beaches: 'sunny-outline',
+  water: 'boat-outline',
+  air: 'airplane-outline',
+  free: 'gift-outline',
+};
+
+/** `category` is null for all categories. */
+export function CategoryChips({ category, onChange }) {
+  return (
+    <ChipScroller>
+      <Chip role="radio" label="All" isSelected={!category} onPress={() => onChange(null)} />
+      {Object.entries(ACTIVITY_CATEGORY_NAMES).map(([value, label]) => (
+        <Chip
+          key={value}
+          role="radio"
+          label={label}
+          icon={CATEGORY_ICONS[value]}
+          isSelected={value === category}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </ChipScroller>
+  );
+}

@@ -1,0 +1,61 @@
+import { ScrollView } from 'react-native';
+import { createStylesHook } from '../hooks/useTheme';
+import { RADII, SPACING } from '../styles/tokens';
+import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+/** With `isSelected` it is a checkbox or, by `role`, a radio; without, a button. */
+export function Chip({ label, icon, leading, isSelected, role, ...touchableProps }) {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'primary';
+  const iconName = isSelected ? 'checkmark' : icon;
+  return (
+    <Touchable
+      role={role ?? (isSelected === undefined ? 'button' : 'checkbox')}
+      aria-checked={isSelected}
+      style={[styles.chip, isSelected && styles.selected]}
+      {...touchableProps}
+    >
+      {leading ?? (iconName && <Icon name={iconName} size={17} color={color} />)}
+      <ThemedText variant="secondary" weight="semibold" color={color} style={styles.label}>
+        {label}
+      </ThemedText>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways, to the edges of a parent with the usual gutter. */
+export function ChipScroller({ children }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs + 2,
+    paddingHorizontal: SPACING.lg - 2,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+}));

@@ -1,0 +1,46 @@
+import { isMeasurementNeeded } from '@kakou/core';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useUnitSystem } from '../hooks/useStores';
+import { SPACING } from '../styles/tokens';
+import { describeFailure } from '../utils/describeFailure';
+import { IconText } from './IconText';
+import { TextButton } from './TextButton';
+
+export function getMeasurementName(rule) {
+  return rule === 'heightNeeded' ? 'height' : 'weight';
+}
+
+/** Links to the form of each member whose missing measurement is the only obstacle. */
+export function MeasurementLinks({ failures }) {
+  const navigation = useNavigation();
+  if (!failures.every(isMeasurementNeeded)) return null;
+  return failures.map(({ member, rule }) => (
+    <TextButton
+      key={member.id + rule}
+      label={`Add ${member.nickname}’s ${getMeasurementName(rule)}`}
+      icon="create-outline"
+      onPress={() => navigation.navigate('MemberForm', { memberId: member.id })}
+      style={styles.link}
+    />
+  ));
+}
+
+/** One line per failure (see findFailures in core). */
+export function FailureList({ failures }) {
+  const unitSystem = useUnitSystem();
+  return failures.map((failure) => (
+    <IconText
+      key={failure.member.id + failure.rule}
+      icon={isMeasurementNeeded(failure) ? 'help-circle' : 'close-circle'}
+      color={isMeasurementNeeded(failure) ? 'warning' : 'error'}
+      weight="semibold"
+    >
+      {describeFailure(failure, unitSystem)}
+    </IconText>
+  ));
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
+});

@@ -1,0 +1,9 @@
+import { Image } from 'expo-image';
+import { getSceneArtwork } from '../utils/artwork';
+
+/** A decorative illustration from the artwork set. */
+export function SceneImage({ scene, ...imageProps }) {
+  return (
+    <Image alt="" aria-hidden source={getSceneArtwork(scene)} contentFit="cover" {...imageProps} />
+  );
+}

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../styles/tokens';
+import { ThemedText } from './ThemedText';
+
+export function ScreenIntro({ title, text }) {
+  return (
+    <View style={styles.intro}>
+      <ThemedText variant="title" role="heading">
+        {title}
+      </ThemedText>
+      <ThemedText color="secondary">{text}</ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: SPACING.xs },
+});

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { createStylesHook, useTheme } from '../hooks/useTheme';
+import { FONTS, RADII, SPACING } from '../styles/tokens';
+import { IconText } from './IconText';
+import { ThemedText } from './ThemedText';
+
+/** Puts `label` above a control, and `error` (or else `hint`) below it. */
+export function FormField({ label, hint, error, children }) {
+  const styles = useStyles();
+  useAnnouncement(error);
+  return (
+    <View style={styles.field}>
+      <ThemedText weight="semibold">{label}</ThemedText>
+      {children}
+      {error ? (
+        <IconText icon="alert-circle" color="error" weight="semibold" role="alert">
+          {error}
+        </IconText>
+      ) : null}
+      {hint && !error ? (
+        <ThemedText variant="secondary" color="secondary">
+          {hint}
+        </ThemedText>
+      ) : null}
+    </View>
+  );
+}
+
+/** `label` is the accessible name. `leading`, `unit` and `trailing` sit inside the border. */
+export function TextField({ label, unit, leading, trailing, hasError, style, ...inputProps }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid, style]}>
+      {leading}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.secondary}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+        {...inputProps}
+      />
+      {unit ? <ThemedText color="secondary">{unit}</ThemedText> : null}
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  field: { gap: SPACING.xs + 2 },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg - 2,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}` },
+  invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: 0,
+    fontFamily: FONTS.regular,
+    fontSize: 17,
+    color: colors.text,
+  },
+  multiline: { minHeight: 160, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+}));

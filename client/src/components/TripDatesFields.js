@@ -1,0 +1,122 @@
+import { countTripDays, isPastTrip } from '@kakou/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useServices } from '../hooks/useServices';
+import { useToday } from '../hooks/useStores';
+import { createStylesHook } from '../hooks/useTheme';
+import { RADII, SPACING } from '../styles/tokens';
+import { formatLongDate, formatTripDates } from '../utils/formatDates';
+import { formatCount } from '../utils/formatNumbers';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Notice } from './Notice';
+import { Row } from './Row';
+import { SceneImage } from './SceneImage';
+import { TextButton } from './TextButton';
+import { FormField } from './TextField';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+const FIELD_LABELS = { startDate: 'Start date', endDate: 'End date' };
+
+/** `draft` is the result of useTripDraft. */
+export function TripDatesFields({ draft }) {
+  const styles = useStyles();
+  const { DatePicker } = useServices();
+  const today = useToday();
+  const [openField, setOpenField] = useState(null);
+  const { dates, errors, validTrip } = draft;
+  const pickerDate = dates[openField] ?? dates.startDate ?? today;
+
+  // A calendar sends no event for its preselected day, so Done accepts that day.
+  function handleDone() {
+    draft.setDate(openField, pickerDate);
+    setOpenField(null);
+  }
+
+  return (
+    <>
+      {Object.entries(FIELD_LABELS).map(([field, label]) => {
+        const date = dates[field];
+        const dateText = date ? formatLongDate(date) : 'Choose a date';
+        return (
+          <FormField key={field} label={label} error={errors[field]}>
+            <Touchable
+              aria-label={`${label}: ${dateText}`}
+              aria-expanded={openField === field}
+              onPress={() => setOpenField(openField === field ? null : field)}
+              style={[styles.field, errors[field] && styles.invalidField]}
+            >
+              <Icon name="calendar-outline" color="primary" />
+              <ThemedText
+                variant="rowTitle"
+                color={date ? 'text' : 'secondary'}
+                style={styles.date}
+              >
+                {dateText}
+              </ThemedText>
+              <ThemedText color="secondary">{date?.slice(0, 4)}</ThemedText>
+            </Touchable>
+            {openField === field && (
+              <Card style={styles.picker}>
+                <DatePicker
+                  label={label}
+                  date={pickerDate}
+                  onChange={(pickedDate) => draft.setDate(field, pickedDate)}
+                  onDismiss={() => setOpenField(null)}
+                />
+                <Button label="Done" variant="subtle" onPress={handleDone} />
+              </Card>
+            )}
+          </FormField>
+        );
+      })}
+      {validTrip && isPastTrip(validTrip, today) && (
+        <Notice
+          icon="time-outline"
+          lines={['These dates are in the past. You can still use them.']}
+        />
+      )}
+      <View style={styles.summary}>
+        <SceneImage scene="beach-bay" style={styles.picture} />
+        <Row isSpread style={styles.caption}>
+          <ThemedText weight="semibold">
+            {validTrip
+              ? `${formatCount(countTripDays(validTrip), 'day')} on Kauaʻi · ${formatTripDates(validTrip)}`
+              : 'Up to 60 days on Kauaʻi'}
+          </ThemedText>
+          {!draft.isEmpty && (
+            <TextButton label="Clear" onPress={draft.clearDates} style={styles.clear} />
+          )}
+        </Row>
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  field: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg - 2,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  invalidField: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  date: { flex: 1 },
+  picker: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm },
+  summary: {
+    marginTop: SPACING.sm,
+    borderRadius: RADII.card,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  picture: { height: 150 },
+  caption: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  clear: { marginVertical: -SPACING.md, justifyContent: 'flex-end' },
+}));
