@@ -73,5 +73,8 @@ export default defineConfig([
     files: ['{server,dev,test,bench}/**', 'client/{scripts,plugins,__tests__}/**', '**/*.config.*'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['**/__tests__/**', '**/*.test.js'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/__tests__/**', '**/*.test.js', 'test/fakes/createFakeServices.js'],
+    languageOptions: { globals: globals.jest },
+  },
 ]);

@@ -131,3 +131,22 @@ export const buildCatalog = createBuilder({
 export function buildCatalogIndex(overrides) {
   return createCatalogIndex(parseCatalog(buildCatalog(overrides)));
 }
+
+export const buildFavorite = createBuilder({
+  placeId,
+  placeName: 'Reef Cruise',
+  note: '',
+  savedAt: '2030-01-09T20:00:00.000Z',
+});
+
+export const buildStop = createBuilder({
+  id: 'stop-1',
+  placeId,
+  placeName: 'Reef Cruise',
+  offeringId,
+  providerName: 'Leeward Sails',
+  date: '2030-06-01',
+  time: '09:00',
+  memberIds: ['member-1'],
+  plannedTotal: '100.00',
+});

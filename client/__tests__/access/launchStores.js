@@ -50,7 +50,7 @@ async function launchStore(createStore, services, options) {
   closeApp();
   const entitlementDatabase = await openEntitlementDatabase(services.database);
   const store = await createStore({ services, entitlementDatabase, ...options });
-  stopFunctions.push(store.getState().start());
+  stopFunctions.push(store.getState().startMonitoring());
   await flushPromises();
   return store;
 }

@@ -5,6 +5,7 @@ import { connectivity } from './connectivity';
 import { database } from './database';
 import { DatePicker } from './DatePicker';
 import { dialogs } from './dialogs';
+import { errorReporter } from './errorReporter';
 import { haptics } from './haptics';
 import { ids } from './ids';
 import { links } from './links';
@@ -25,6 +26,7 @@ export function createDeviceServices({ serverUrl, billing }) {
     connectivity,
     database,
     dialogs,
+    errorReporter,
     haptics,
     ids,
     links,

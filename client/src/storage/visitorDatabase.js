@@ -41,13 +41,3 @@ export const VISITOR_MIGRATIONS = [
 export function openVisitorDatabase(databaseService) {
   return openMigratedDatabase(databaseService, VISITOR_DATABASE_FILE, VISITOR_MIGRATIONS);
 }
-
-/** Empties every table in one transaction. */
-export function clearVisitorDatabase(database) {
-  return database.withTransactionAsync(async () => {
-    const tables = await database.getAllAsync(
-      "SELECT name FROM sqlite_master WHERE type = 'table'",
-    );
-    for (const { name } of tables) await database.execAsync(`DELETE FROM "${name}"`);
-  });
-}

@@ -12,7 +12,7 @@ import { createPurchaseLedger } from './purchaseLedger';
 const LOADING_PRODUCT = { status: 'loading', displayPrice: null };
 const UNAVAILABLE_PRODUCT = { status: 'unavailable', displayPrice: null };
 
-/** Holds the trial and the pass. Resolves from local data; `start` contacts the app store. */
+/** Holds the trial and the pass. Resolves from local data; `startMonitoring` contacts the app store. */
 export async function createAccessStore({ services, entitlementDatabase }) {
   const { appState, billing, clock, connectivity, errorReporter } = services;
   const reportError = (error) => errorReporter.reportError(error);
@@ -151,7 +151,7 @@ export async function createAccessStore({ services, entitlementDatabase }) {
     loadProduct,
     buyPass,
     restorePurchases,
-    start: startMonitoring,
+    startMonitoring,
   }));
   return store;
 }

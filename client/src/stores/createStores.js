@@ -1,11 +1,12 @@
 import { createCatalogRepository } from '../storage/catalogRepository';
+import { clearDatabase } from '../storage/clearDatabase';
 import { openEntitlementDatabase } from '../storage/entitlementDatabase';
 import { createFavoriteRepository } from '../storage/favoriteRepository';
 import { createMemberRepository } from '../storage/memberRepository';
 import { createPreferenceRepository } from '../storage/preferenceRepository';
 import { createStopRepository } from '../storage/stopRepository';
 import { createTripRepository } from '../storage/tripRepository';
-import { clearVisitorDatabase, openVisitorDatabase } from '../storage/visitorDatabase';
+import { openVisitorDatabase } from '../storage/visitorDatabase';
 import { createAccessStore } from './accessStore';
 import { createCatalogStore } from './catalogStore';
 import { createDeletionStore } from './deletionStore';
@@ -52,7 +53,7 @@ export async function createStores(services) {
     toast: createToastStore(),
 
     async deleteVisitorData() {
-      await clearVisitorDatabase(visitorDatabase);
+      await clearDatabase(visitorDatabase);
       await loadVisitorStores();
     },
   };

@@ -52,7 +52,7 @@ export async function createDeletionStore({ services, entitlementDatabase, insta
       },
 
       /** Retries now, on foreground and when the connection returns. Returns the stop function. */
-      start() {
+      startMonitoring() {
         const unsubscribeFunctions = [
           appState.subscribeToForeground(sendQueuedRequest),
           connectivity.subscribe((isConnected) => {

@@ -29,8 +29,8 @@ export function startStores(stores, { appState, clock, connectivity }) {
     () => clearTimeout(minuteTimer),
     appState.subscribeToForeground(handleForeground),
     connectivity.subscribe(handleConnectivity),
-    stores.access.getState().start(),
-    stores.deletion.getState().start(),
+    stores.access.getState().startMonitoring(),
+    stores.deletion.getState().startMonitoring(),
   ];
   return () => stopFunctions.forEach((stopFunction) => stopFunction());
 }

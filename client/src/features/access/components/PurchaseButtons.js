@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { useAccessStore, useShowToast } from '../../../hooks/useStores';
+
+const BUY_TOASTS = {
+  purchased: { message: 'Mahalo! Your 30-day pass is active.' },
+  error: { message: 'The store couldn’t complete the purchase. Please try again.', isError: true },
+};
+
+const RESTORE_TOASTS = {
+  restored: { message: 'Your pass is restored.' },
+  expired: { message: 'We found your earlier pass, but it has ended.', isError: true },
+  nothing: { message: 'Nothing to restore for this store account.', isError: true },
+  error: { message: 'Couldn’t reach the store. Please try again.', isError: true },
+};
+
+/** Buy stays enabled during a pending purchase: Apple never reports a declined request. */
+export function PurchaseButtons({ onPurchased }) {
+  const { product, purchaseStatus, loadProduct, buyPass, restorePurchases } = useAccessStore();
+  const showToast = useShowToast();
+  const isPending = purchaseStatus === 'pending';
+
+  useEffect(() => {
+    loadProduct();
+  }, [loadProduct]);
+
+  async function handleBuy() {
+    const outcome = await buyPass();
+    if (BUY_TOASTS[outcome]) showToast(BUY_TOASTS[outcome]);
+    if (outcome === 'purchased') onPurchased();
+  }
+
+  async function handleRestore() {
+    showToast(RESTORE_TOASTS[await restorePurchases()]);
+  }
+
+  return (
+    <>
+      {isPending && (
+        <Notice
+          icon="hourglass-outline"
+          title="Awaiting store approval"
+          lines={['Your pass starts by itself once the store approves it.']}
+        />
+      )}
+      {product.status === 'unavailable' && (
+        <Notice
+          icon="cloud-offline-outline"
+          lines={['We couldn’t get the price from the store.']}
+          actionLabel="Retry"
+          onAction={loadProduct}
+        />
+      )}
+      <Button
+        label={
+          product.displayPrice ? `Buy 30-day pass · ${product.displayPrice}` : 'Buy 30-day pass'
+        }
+        isBusy={product.status === 'loading' || purchaseStatus === 'buying'}
+        disabled={product.status !== 'ready' || purchaseStatus === 'restoring'}
+        onPress={handleBuy}
+      />
+      <Button
+        label="Restore purchase"
+        variant="plain"
+        isBusy={purchaseStatus === 'restoring'}
+        disabled={purchaseStatus === 'buying'}
+        onPress={handleRestore}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { FormField, TextField } from '../../../components/TextField';
+import { SPACING } from '../../../styles/tokens';
+
+const UNITS = {
+  Height: { metric: ['cm'], imperial: ['ft', 'in'] },
+  Weight: { metric: ['kg'], imperial: ['lb'] },
+};
+
+/** `name` is 'Height' or 'Weight'. `texts` holds one text per unit. */
+export function MeasurementField({ name, texts, unitSystem, error, onChange }) {
+  return (
+    <FormField label={`${name} (optional)`} error={error}>
+      <View style={styles.inputs}>
+        {UNITS[name][unitSystem].map((unit, unitIndex) => (
+          <TextField
+            key={unit}
+            label={`${name} in ${unit}`}
+            unit={unit}
+            value={texts[unitIndex]}
+            inputMode="decimal"
+            hasError={Boolean(error)}
+            onChangeText={(text) =>
+              onChange(texts.map((other, index) => (index === unitIndex ? text : other)))
+            }
+            style={styles.input}
+          />
+        ))}
+      </View>
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  inputs: { flexDirection: 'row', gap: SPACING.sm },
+  input: { flex: 1 },
+});

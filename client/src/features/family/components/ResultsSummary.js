@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Chip } from '../../../components/Chip';
+import { FailureCounts } from '../../../components/FailureCounts';
+import { ParticipantPicker } from '../../../components/ParticipantPicker';
+import { Row } from '../../../components/Row';
+import { ScreenIntro } from '../../../components/ScreenIntro';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useParticipants } from '../../../hooks/useParticipants';
+import { useTrip } from '../../../hooks/useStores';
+import { describeGroupAndTrip, describeMatchCount } from '../../../utils/describeGroup';
+import { groupThousands } from '../../../utils/formatNumbers';
+import { usePartialMatches } from '../hooks/usePartialMatches';
+
+export function ResultsSummary({ matchCount, failureCounts }) {
+  const navigation = useNavigation();
+  const participants = useParticipants();
+  const trip = useTrip();
+  const partialMatchCount = usePartialMatches().length;
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const hasMatches = matchCount > 0;
+  const hasFailures = Object.keys(failureCounts).length > 0;
+  const title = hasMatches ? describeMatchCount(matchCount, participants) : 'Nothing fits everyone';
+  useAnnouncement(title);
+
+  return (
+    <>
+      <ScreenIntro title={title} text={describeGroupAndTrip(participants, trip)} />
+      <ParticipantPicker />
+      {hasFailures && (
+        <Row>
+          {partialMatchCount > 0 && (
+            <Chip
+              icon="people-outline"
+              label={`Almost fits (${groupThousands(partialMatchCount)})`}
+              onPress={() => navigation.navigate('AlmostFits')}
+            />
+          )}
+          {hasMatches && (
+            <Chip
+              icon={isExpanded ? 'chevron-up' : 'funnel-outline'}
+              label="What’s ruled out"
+              aria-expanded={isExpanded}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+        </Row>
+      )}
+      {hasFailures && (isExpanded || !hasMatches) && (
+        <FailureCounts failureCounts={failureCounts} />
+      )}
+    </>
+  );
+}

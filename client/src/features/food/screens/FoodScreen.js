@@ -1,0 +1,38 @@
+import { getHawaiiTime } from '@kakou/core';
+import { NearMeButton } from '../../../components/NearMe';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { TabScreen } from '../../../components/TabScreen';
+import { useDeviceStore, useFilterStore } from '../../../hooks/useStores';
+import { formatTime } from '../../../utils/formatDates';
+import { FoodList } from '../components/FoodList';
+
+function OpenNowSwitch(switchProps) {
+  const time = useDeviceStore((state) => getHawaiiTime(state.now));
+  return (
+    <SwitchRow
+      icon="time"
+      title="Open now"
+      subtitle={`It’s ${formatTime(time)} on Kauaʻi`}
+      {...switchProps}
+    />
+  );
+}
+
+export function FoodScreen() {
+  const filters = useFilterStore((state) => state.foodFilters);
+  const updateFilters = useFilterStore((state) => state.updateFoodFilters);
+  return (
+    <TabScreen
+      title="Food"
+      action={<NearMeButton />}
+      headerControl={
+        <OpenNowSwitch
+          value={filters.isOpenNow}
+          onChange={(isOpenNow) => updateFilters({ isOpenNow })}
+        />
+      }
+    >
+      <FoodList filters={filters} onChangeFilters={updateFilters} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
+import { ScrollBody, StackScreen } from '../../../components/StackScreen';
+import { ThemedText } from '../../../components/ThemedText';
+import { useItinerary } from '../../../hooks/useItinerary';
+import { useLinks } from '../../../hooks/useLinks';
+import { useToday, useTrip } from '../../../hooks/useStores';
+import { describeChangedStopCount, describeCost } from '../../../utils/describeCost';
+import { formatShortDate, formatTripDates } from '../../../utils/formatDates';
+import { formatCount } from '../../../utils/formatNumbers';
+import { DayPlan } from '../components/DayPlan';
+import { DayTabs, hasChangedStop } from '../components/DayTabs';
+import { NoTripMessage } from '../components/NoTripMessage';
+import { createDayShareText } from '../describeStop';
+
+function findOpeningDay(days, today) {
+  return (
+    days.find(({ date }) => date === today) ??
+    days.find(hasChangedStop) ??
+    days.find(({ stops }) => stops.length > 0)
+  );
+}
+
+export function ItineraryScreen({ route }) {
+  const itinerary = useItinerary();
+  const { days, stopCount, changedStopCount } = itinerary;
+  const trip = useTrip();
+  const today = useToday();
+  const { shareText } = useLinks();
+  const [selectedDate, setSelectedDate] = useState(
+    () => route.params?.date ?? findOpeningDay(days, today)?.date,
+  );
+
+  const day = days.find(({ date }) => date === selectedDate) ?? days[0];
+  const otherChangedDay = days.find((otherDay) => otherDay !== day && hasChangedStop(otherDay));
+
+  const shareButton = day?.stops.length > 0 && (
+    <IconButton
+      icon="share-outline"
+      label="Share this day"
+      onPress={() => shareText(createDayShareText(day))}
+    />
+  );
+  const footer = stopCount > 0 && (
+    <>
+      <ThemedText color="secondary">{`Trip total · ${formatCount(stopCount, 'stop')}`}</ThemedText>
+      <ThemedText variant={itinerary.unknownCostCount > 0 ? 'rowTitle' : 'section'} weight="bold">
+        {describeCost(itinerary)}
+      </ThemedText>
+    </>
+  );
+
+  return (
+    <StackScreen
+      title="Itinerary"
+      subtitle={trip && formatTripDates(trip)}
+      action={shareButton}
+      footer={footer}
+    >
+      {day && <DayTabs days={days} selectedDay={day} onSelect={setSelectedDate} />}
+      <ScrollBody key={day?.date}>
+        {otherChangedDay && (
+          <Notice
+            icon="alert-circle"
+            title={describeChangedStopCount(changedStopCount)}
+            actionLabel={`Show ${formatShortDate(otherChangedDay.date)}`}
+            onAction={() => setSelectedDate(otherChangedDay.date)}
+          />
+        )}
+        {day ? <DayPlan day={day} /> : <NoTripMessage />}
+      </ScrollBody>
+    </StackScreen>
+  );
+}

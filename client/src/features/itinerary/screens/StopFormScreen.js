@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../../components/Button';
+import { FooterFigure } from '../../../components/FooterFigure';
+import { NoGroupMessage } from '../../../components/NoGroupMessage';
+import { PlaceGate } from '../../../components/PlaceGate';
+import { ScrollBody, StackScreen } from '../../../components/StackScreen';
+import { useFormScreen } from '../../../hooks/useFormScreen';
+import { useItineraryStore, useMembers, useShowToast, useTrip } from '../../../hooks/useStores';
+import { formatShortDate } from '../../../utils/formatDates';
+import { formatPeopleCount } from '../../../utils/formatNumbers';
+import { joinNicknames } from '../../../utils/formatText';
+import { NoTripMessage } from '../components/NoTripMessage';
+import { StopFields } from '../components/StopFields';
+import { describeStopCost } from '../describeStop';
+import { getCurrentStop, useStopActions } from '../hooks/useStopActions';
+import { useStopDraft } from '../hooks/useStopDraft';
+
+/** Returns why the stop cannot be saved, or null. */
+function findObstacle({ participants }, groupFailures) {
+  if (participants.length === 0) return 'Choose who goes.';
+  const ineligibleMembers = participants.filter((member) =>
+    groupFailures.some((failure) => failure.member === member),
+  );
+  return ineligibleMembers.length > 0
+    ? `${joinNicknames(ineligibleMembers)} can’t go on this one.`
+    : null;
+}
+
+export function StopFormScreen({ route }) {
+  const { placeId, ...draftOptions } = route.params;
+  return (
+    <PlaceGate placeId={placeId}>
+      {(place) => <StopForm place={place} {...draftOptions} />}
+    </PlaceGate>
+  );
+}
+
+function StopForm({ place, offeringId, stopId }) {
+  const navigation = useNavigation();
+  const hasTrip = useTrip() !== null;
+  const hasGroup = useMembers().length > 0;
+  const saveStop = useItineraryStore((state) => state.saveStop);
+  const showToast = useShowToast();
+  const { offerUndo } = useStopActions();
+  const { isSaving, submitForm } = useFormScreen({ hasChanges: false });
+  const draft = useStopDraft({ place, offeringId, stopId });
+  const { evaluation, savedStop, date } = draft;
+
+  async function handleSave() {
+    const obstacle = findObstacle(evaluation, draft.groupFailures);
+    if (obstacle) return showToast({ message: obstacle, isError: true });
+    if (!(await submitForm(() => saveStop(getCurrentStop(evaluation))))) return undefined;
+    if (savedStop)
+      return offerUndo(
+        date === savedStop.date ? 'Stop updated' : `Moved to ${formatShortDate(date)}`,
+        savedStop,
+      );
+    return showToast({
+      message: `Added to ${formatShortDate(date)}`,
+      actionLabel: 'View',
+      onAction: () => navigation.navigate('Itinerary', { date }),
+    });
+  }
+
+  const footer = hasGroup && evaluation && (
+    <>
+      <FooterFigure
+        figure={describeStopCost(evaluation.cost)}
+        caption={`for ${formatPeopleCount(evaluation.participants.length)}`}
+      />
+      <Button
+        label={savedStop ? 'Save stop' : `Add to ${formatShortDate(date)}`}
+        isBusy={isSaving}
+        onPress={handleSave}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen
+      title={savedStop ? 'Move stop' : 'Add to trip'}
+      subtitle={place.name}
+      footer={footer}
+    >
+      <ScrollBody>
+        {!hasTrip && <NoTripMessage />}
+        {hasTrip && !hasGroup && <NoGroupMessage />}
+        {hasTrip && hasGroup && <StopFields draft={draft} />}
+      </ScrollBody>
+    </StackScreen>
+  );
+}
