@@ -1,26 +1,9 @@
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
-import { calculateHash } from '../calculateHash.js';
 import { findChangedVersion } from '../database/catalogVersions.js';
 import { describeDatabaseError } from '../database/openDatabase.js';
+import { createSnapshot } from './catalogSnapshot.js';
 
 // Polling, unlike LISTEN, needs no recovery after an outage and works through a connection pooler.
 const POLL_INTERVAL_MS = 1000;
-// Qualities 10 and 11 take seconds, and a publication is to be served within five.
-const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
-
-async function createSnapshot({ version, publishedAt, catalogJson }) {
-  const identity = Buffer.from(catalogJson);
-  const [brotliBody, gzipBody] = await Promise.all([
-    promisify(brotliCompress)(identity, BROTLI_OPTIONS),
-    promisify(gzip)(identity, { level: constants.Z_BEST_COMPRESSION }),
-  ]);
-  return {
-    meta: { version, publishedAt: publishedAt.toISOString() },
-    etag: `W/"${calculateHash(identity).slice(0, 32)}"`,
-    bodies: { br: brotliBody, gzip: gzipBody, identity },
-  };
-}
 
 /** Keeps the newest version in memory, compressed. A failed poll leaves it in place. */
 export async function startCatalogCache(pool, logger) {

@@ -1,8 +1,13 @@
 import { negotiate } from '@fastify/accept-negotiator';
+import { CATALOG_HEADERS } from './catalogSnapshot.js';
 import { HttpError } from './errors.js';
 
 const ENCODINGS = ['br', 'gzip'];
-const COMMON_HEADERS = { 'cache-control': 'no-cache', 'x-content-type-options': 'nosniff' };
+
+function selectResponse({ etag, responses }, requestHeaders) {
+  if (requestHeaders['if-none-match']?.includes(etag)) return responses.notModified;
+  return responses[negotiate(requestHeaders['accept-encoding'], ENCODINGS) ?? 'identity'];
+}
 
 export async function registerCatalogRoutes(app, { catalogCache }) {
   function requireSnapshot() {
@@ -12,19 +17,13 @@ export async function registerCatalogRoutes(app, { catalogCache }) {
   }
 
   app.get('/catalog/meta', (request, reply) => {
-    reply.headers(COMMON_HEADERS).send(requireSnapshot().meta);
+    reply.headers(CATALOG_HEADERS).send(requireSnapshot().meta);
   });
 
   app.get('/catalog', (request, reply) => {
-    const { etag, bodies } = requireSnapshot();
-    reply.headers(COMMON_HEADERS).header('etag', etag).header('vary', 'accept-encoding');
-    if (request.headers['if-none-match']?.includes(etag)) {
-      reply.code(304).send();
-      return;
-    }
-
-    const encoding = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS);
-    if (encoding) reply.header('content-encoding', encoding);
-    reply.type('application/json; charset=utf-8').send(bodies[encoding ?? 'identity']);
+    const { statusCode, headers, body } = selectResponse(requireSnapshot(), request.headers);
+    // The response is complete, so it skips Fastify's per-request header and payload handling.
+    reply.hijack();
+    reply.raw.writeHead(statusCode, headers).end(body);
   });
 }

@@ -37,7 +37,7 @@ export async function createServer({ databaseUrl, trustProxy, deletionRateLimit,
 
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
-  // Helmet cuts the throughput of GET /catalog by 40%, so those routes set their own headers.
+  // Helmet cuts the throughput of GET /catalog by about 40%, so those routes set their own headers.
   await app.register(registerCatalogRoutes, { catalogCache });
   await app.register(async (scope) => {
     await scope.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });

@@ -1,10 +1,16 @@
+import { MAX_CSV_COLUMN_COUNT } from './limits.js';
 import { normalizeName } from './normalizeName.js';
 
 export const HEADER_SEARCH_ROW_COUNT = 20;
 const MAX_TITLE_CELL_COUNT = 2;
 
 export function countKnownColumns(names, definition) {
-  return new Set(names.map((name) => findColumn(name, definition)).filter(Boolean)).size;
+  return new Set(
+    names
+      .slice(0, MAX_CSV_COLUMN_COUNT)
+      .map((name) => findColumn(name, definition))
+      .filter(Boolean),
+  ).size;
 }
 
 function findColumn(name, definition) {

@@ -4,7 +4,11 @@ const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 50 * MEGABYTE;
 export const MAX_EXPANDED_WORKBOOK_BYTES = 150 * MEGABYTE;
 export const MAX_ROW_COUNT = 100_000;
-export const MAX_CELL_LENGTH = 32_767;
+export const MAX_CELL_LENGTH = 10_000;
+
+// Excel's grid. Blank rows and cells count toward these two.
+export const MAX_CSV_LINE_COUNT = 1_048_576;
+export const MAX_CSV_COLUMN_COUNT = 16_384;
 
 export function formatMegabytes(byteCount) {
   return `${Math.ceil(byteCount / MEGABYTE)} MB`;

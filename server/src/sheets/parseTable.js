@@ -3,6 +3,7 @@ import { readHeader } from './header.js';
 import { MAX_CELL_LENGTH, MAX_ROW_COUNT } from './limits.js';
 
 const SPREADSHEET_ERROR = /^(#(N\/A|(REF|VALUE|NUM|NULL|DIV\/0|SPILL|CALC|ERROR)!|NAME\?)|#{3,})$/;
+const SCIENTIFIC_NOTATION = /^-?\d([.,]\d+)?E[+-]\d{2,3}$/;
 
 /**
  * Converts a table's cells to field values. Returns `{ label, header, records, issues }`, where a
@@ -44,7 +45,7 @@ function findShapeIssue({ cells }, { names }) {
       : 'Add the missing separators';
   return {
     value: cells.map((cell) => cell.text).join(','),
-    message: `The row has ${cells.length} cells but the header has ${names.length}. ${fix}`,
+    message: `The row's cell count is ${cells.length}, but the header's is ${names.length}. ${fix}`,
   };
 }
 
@@ -73,6 +74,9 @@ function assertReadable(cell, column) {
   if (!column) throw new CellError('The value is in a column that has no header');
   if (SPREADSHEET_ERROR.test(cell.text)) {
     throw new CellError('The cell holds a spreadsheet error. Fix its formula or retype it');
+  }
+  if (SCIENTIFIC_NOTATION.test(cell.text)) {
+    throw new CellError('Scientific notation may have lost digits. Write the value out in full');
   }
   if (cell.text.length > MAX_CELL_LENGTH) {
     throw new CellError(

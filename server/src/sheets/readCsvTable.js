@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { SheetError } from './errors.js';
 import { unescapeFormula } from './formulaEscape.js';
 import { countKnownColumns, HEADER_SEARCH_ROW_COUNT } from './header.js';
+import { MAX_CSV_COLUMN_COUNT, MAX_CSV_LINE_COUNT } from './limits.js';
 import { readLimitedFile } from './readLimitedFile.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -12,12 +13,14 @@ export async function readCsvTable(path, definition) {
   const label = basename(path);
   const text = decodeUtf8(await readLimitedFile(path), label).replace(/\r\n?/g, '\n');
   const delimiter = selectDelimiter(text, definition);
-  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
-
-  if (errors.length > 0) {
-    const message = `${errors[0].message}. Inside a quoted cell, write a quotation mark twice`;
-    throw new SheetError([{ sheet: label, row: errors[0].row + 1, message }]);
-  }
+  const { data, errors } = Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    // One line over the limit, and the empty one after a final line break.
+    preview: MAX_CSV_LINE_COUNT + 2,
+  });
+  const issue = findFileIssue(text, data, errors);
+  if (issue) throw new SheetError([{ sheet: label, ...issue }]);
 
   const rows = [];
   data.forEach((values, index) => {
@@ -25,6 +28,24 @@ export async function readCsvTable(path, definition) {
     rows.push({ rowNumber: index + 1, cells: values.map(createCell) });
   });
   return { label, rows, isDelimited: true };
+}
+
+function findFileIssue(text, data, errors) {
+  if (text.trim() === '') {
+    return {
+      message: 'The file is empty, as after a failed save. Add the header row or delete it',
+    };
+  }
+  if (errors.length > 0) {
+    const message = `${errors[0].message}. Inside a quoted cell, write a quotation mark twice`;
+    return { row: errors[0].row + 1, message };
+  }
+  if (data.length > MAX_CSV_LINE_COUNT + 1) {
+    return { message: `The file has more than ${MAX_CSV_LINE_COUNT} lines` };
+  }
+  const wideRowIndex = data.findIndex((values) => values.length > MAX_CSV_COLUMN_COUNT);
+  if (wideRowIndex === -1) return null;
+  return { row: wideRowIndex + 1, message: `The row has more than ${MAX_CSV_COLUMN_COUNT} cells` };
 }
 
 function decodeUtf8(bytes, label) {

@@ -7,6 +7,7 @@ import {
 import { z } from 'zod';
 import { inspectPhotoFiles } from '../photos/inspectPhotoFiles.js';
 import { createPhotoUrls } from '../photos/photoUrls.js';
+import { findClosingTimeIssues } from './cells/times.js';
 import { SheetError } from './errors.js';
 import { locateIssues, removeFollowUpIssues, sortIssues } from './locateIssues.js';
 import { parseTable } from './parseTable.js';
@@ -43,7 +44,12 @@ export async function readSheets(path, { dateOrder } = {}) {
   const { catalog, issues: schemaIssues } = validateDraft(draft);
   const issues = removeFollowUpIssues([
     ...readIssues,
-    ...locateIssues(sheets, [...photoIssues, ...schemaIssues, ...findFeedIssues(rows.feeds)]),
+    ...locateIssues(sheets, [
+      ...photoIssues,
+      ...schemaIssues,
+      ...findClosingTimeIssues(rows.openingHours),
+      ...findFeedIssues(rows.feeds),
+    ]),
   ]);
   if (issues.length > 0) throw new SheetError(sortIssues(issues));
 

@@ -36,6 +36,9 @@ const SEASON_FORMATS = [
 const CONVERTED_SEASON = /^(\d{1,2}-[a-z]{3}|[a-z]{3}-\d{2})$|\d{4}|\d[-/.]\d+[-/.]\d/i;
 
 export function parseDate({ text }, { dateOrder }) {
+  if (/^\d{5}$/.test(text)) {
+    throw new CellError("This is a spreadsheet's day number. Format the cell as a date");
+  }
   const dateText = text
     .replace(MIDNIGHT_SUFFIX, '')
     .replace(WEEKDAY_PREFIX, '')
@@ -57,7 +60,8 @@ function matchYearLast(text, dateOrder) {
   if (!year) return undefined;
 
   const isAmbiguous = first <= 12 && second <= 12 && Number(first) !== Number(second);
-  if (isAmbiguous && !dateOrder) {
+  // With a two-digit year, 27-06-01 may also start with the year.
+  if ((isAmbiguous || year.length === 2) && !dateOrder) {
     throw new CellError(
       'The order of day and month is ambiguous. Write the month as a word, or pass --date-order mdy or dmy',
     );

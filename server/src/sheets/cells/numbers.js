@@ -12,7 +12,7 @@ const DOT_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2}\.\d{3}$/;
 /** Reads a number that never reaches 1,000, where a comma can only be a decimal separator. */
 export function parseSmallDecimal(text) {
   const { sign, digits } = splitSign(text);
-  if (!PLAIN_NUMBER.test(digits)) throw new CellError('Expected a number');
+  if (!PLAIN_NUMBER.test(digits)) throw new CellError('Expected a plain number');
   return new Decimal(sign + digits.replace(',', '.'));
 }
 
@@ -71,7 +71,9 @@ export function parseLatitude({ text }) {
 }
 
 export function parseLongitude({ text }) {
-  const degrees = parseSmallDecimal(text.replace(/°?\s*W?$/i, '')).toNumber();
+  // An accounting format shows a negative number in parentheses.
+  const signedText = text.replace(/^\((.*)\)$/, '-$1');
+  const degrees = parseSmallDecimal(signedText.replace(/°?\s*W?$/i, '')).toNumber();
   if (degrees <= 0) return degrees;
   if (/W$/i.test(text)) return -degrees;
   throw new CellError(`The longitude lacks its minus sign: Kauaʻi lies west. Write -${degrees}`);

@@ -2,17 +2,13 @@ import { CellError } from '../errors.js';
 import { normalizeName } from '../normalizeName.js';
 
 const CONTROL_CHARACTER = /[^\P{Control}\n\t]/u;
-const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/;
 const SPREADSHEET_PRECISION = 15;
 
 export function parseText({ text, type }) {
   if (type === 'date') {
     throw new CellError('The spreadsheet turned this text into a date. Format the column as text');
   }
-  if (
-    SCIENTIFIC_NOTATION.test(text) ||
-    (type === 'number' && text.length > SPREADSHEET_PRECISION)
-  ) {
+  if (type === 'number' && text.length > SPREADSHEET_PRECISION) {
     throw new CellError(
       'The spreadsheet turned this text into a rounded number. Format the column as text',
     );

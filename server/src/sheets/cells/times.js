@@ -31,6 +31,16 @@ export function parseTimeList({ text }) {
   return items.map((item) => parseTime(item, lastAmbiguousHour));
 }
 
+/** Finds hours like 17:00 to 10:00, where a closing time without its PM would last all night. */
+export function findClosingTimeIssues(openingHours) {
+  return openingHours.flatMap(({ opensAt, closesAt }, rowIndex) => {
+    const closesNextMorning = closesAt <= opensAt && closesAt >= '10:00' && closesAt < '13:00';
+    if (!closesNextMorning) return [];
+    const message = `This would close at ${formatTime(closesAt)} the next day. Check AM and PM`;
+    return { path: ['openingHours', rowIndex, 'closesAt'], message };
+  });
+}
+
 function parseTime(text, lastAmbiguousHour) {
   const namedTime = NAMED_TIMES.get(text.toLowerCase());
   if (namedTime) return namedTime;

@@ -18,6 +18,7 @@ export function parseWeekdays({ text }) {
     .replace(/ ?[-–—] ?| (to|through|thru) /g, '-')
     .split(/(?: and |[ ,;/&|])+/)
     .filter(Boolean);
+  if (ranges.length === 0) throw new CellError(EXPECTATION);
   const days = ranges.flatMap((range) => expandRange(NAMED_RANGES.get(range) ?? range));
   return [...new Set(days)].sort();
 }
