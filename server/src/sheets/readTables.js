@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { dirname, extname, join, parse } from 'node:path';
 import { SheetError } from './errors.js';
@@ -14,6 +15,8 @@ export function isWorkbookPath(path) {
 
 /** Reads a directory or a workbook as `{ tables, issues, baseDirectory }`. */
 export async function readTables(path) {
+  if (!existsSync(path))
+    throw new SheetError([{ sheet: path, message: 'No such file or directory' }]);
   const isDirectory = (await stat(path)).isDirectory();
   if (!isDirectory && !isWorkbookPath(path)) {
     const message = 'Expected a directory of CSV sheets or one .xlsx workbook';
