@@ -20,7 +20,7 @@ test('resizes a photo to an image and a thumbnail', async () => {
   const photo = await publishPhoto(createImage({ width: 3200, height: 1600 }).jpeg().toBuffer());
 
   expect(await readMetadata(photo)).toMatchObject({ format: 'webp', width: 1600, height: 800 });
-  expect(await readMetadata(photo, { isThumbnail: true })).toMatchObject({ width: 480 });
+  expect(await readMetadata(photo, { isThumbnail: true })).toMatchObject({ width: 640 });
 });
 
 test('strips the metadata', async () => {

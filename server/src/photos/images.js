@@ -3,7 +3,7 @@ import sharp from 'sharp';
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'tiff', 'heif'];
 const INPUT_OPTIONS = { limitInputPixels: 200_000_000 };
 const IMAGE_EDGE_PX = 1600;
-const THUMBNAIL_EDGE_PX = 480;
+const THUMBNAIL_EDGE_PX = 640;
 
 export const PHOTO_CONCURRENCY = 4;
 
