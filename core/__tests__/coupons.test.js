@@ -1,7 +1,14 @@
-import { expiresBeforeTrip, listActiveCoupons, listPlaceCoupons } from '@kakou/core';
+import {
+  expiresBeforeTrip,
+  isCouponUsable,
+  listOfferingCoupons,
+  listActiveCoupons,
+  listPlaceCoupons,
+} from '@kakou/core';
 import {
   buildCatalogIndex,
   buildCoupon,
+  buildOffering,
   buildPlace,
   buildTrip,
 } from '../../test/builders/index.js';
@@ -46,4 +53,23 @@ test.each([
 
 test('no coupon expires before a missing trip', () => {
   expect(expiresBeforeTrip(buildCoupon({ expiresOn: today }), null)).toBe(false);
+});
+
+test.each([
+  ['online', true],
+  ['print', false],
+])('a %s coupon that expires before the trip is usable: %s', (source, expected) => {
+  const coupon = buildCoupon({ source, expiresOn: '2030-05-31' });
+
+  expect(isCouponUsable(coupon, { today, trip: buildTrip() })).toBe(expected);
+});
+
+test('an offering can use the unexpired coupons of its place', () => {
+  const coupons = listOfferingCoupons(catalogIndex, {
+    offering: buildOffering(),
+    today,
+    trip: null,
+  });
+
+  expect(coupons.map(({ id }) => id)).toEqual(['unlimited', 'today']);
 });

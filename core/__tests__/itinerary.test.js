@@ -70,10 +70,10 @@ describe('the cost of a stop', () => {
   });
 
   test.each([
-    ['a beach', buildPlace({ category: 'beaches' }), '0.00'],
-    ['a park with an unlisted fee', buildPlace({ category: 'hikes', hasEntryFee: true }), null],
-    ['a restaurant', buildFoodPlace(), null],
-  ])('is right for %s', (_, place, expected) => {
+    ['a beach', '0.00', buildPlace({ category: 'beaches' })],
+    ['a park with an unlisted fee', null, buildPlace({ category: 'hikes', hasEntryFee: true })],
+    ['a restaurant', null, buildFoodPlace()],
+  ])('at %s is %j', (_, expected, place) => {
     const catalog = { places: [place], offerings: [] };
 
     expect(evaluateOneStop({ stop: buildPlaceStop(), catalog }).cost).toBe(expected);

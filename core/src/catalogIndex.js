@@ -10,7 +10,16 @@ function groupRows(rows, keyField) {
     if (group) group.push(row);
     else rowsByKey.set(row[keyField], [row]);
   }
-  return (key) => rowsByKey.get(key) ?? NO_ROWS;
+  return rowsByKey;
+}
+
+/** Returns a function from a key to its rows. The rows are grouped on its first call. */
+function createRowLookup(rows, keyField) {
+  let rowsByKey = null;
+  return (key) => {
+    rowsByKey ??= groupRows(rows, keyField);
+    return rowsByKey.get(key) ?? NO_ROWS;
+  };
 }
 
 function sortByName(places) {
@@ -35,9 +44,9 @@ export function createCatalogIndex(catalog) {
   const places = sortByName(catalog.places.filter(({ status }) => status !== 'permanentlyClosed'));
   const placesById = new Map(places.map((place) => [place.id, place]));
   const offeringsById = new Map(catalog.offerings.map((offering) => [offering.id, offering]));
-  const getOfferings = groupRows(catalog.offerings, 'placeId');
-  const getRestrictions = groupRows(catalog.restrictions, 'placeId');
-  const getClosures = groupRows(catalog.closures, 'placeId');
+  const getOfferings = createRowLookup(catalog.offerings, 'placeId');
+  const getRestrictions = createRowLookup(catalog.restrictions, 'placeId');
+  const getClosures = createRowLookup(catalog.closures, 'placeId');
   const optionsByPlaceId = new Map();
 
   function createOption(placeId, offering) {
@@ -85,12 +94,12 @@ export function createCatalogIndex(catalog) {
     getOptions,
     getOption,
     getClosures,
-    getCoupons: groupRows(catalog.coupons, 'placeId'),
-    getRankings: groupRows(catalog.rankings, 'placeId'),
-    getVideos: groupRows(catalog.videos, 'placeId'),
-    getPhotos: groupRows(catalog.photos, 'placeId'),
-    getOpeningHours: groupRows(catalog.openingHours, 'placeId'),
-    getAdvisories: groupRows(catalog.advisories, 'placeId'),
-    getPriceBands: groupRows(catalog.priceBands, 'offeringId'),
+    getCoupons: createRowLookup(catalog.coupons, 'placeId'),
+    getRankings: createRowLookup(catalog.rankings, 'placeId'),
+    getVideos: createRowLookup(catalog.videos, 'placeId'),
+    getPhotos: createRowLookup(catalog.photos, 'placeId'),
+    getOpeningHours: createRowLookup(catalog.openingHours, 'placeId'),
+    getAdvisories: createRowLookup(catalog.advisories, 'placeId'),
+    getPriceBands: createRowLookup(catalog.priceBands, 'offeringId'),
   };
 }
