@@ -10,8 +10,9 @@ export function setVisitorDiskFull(services, isFull = true) {
   services.database.setDiskFull(VISITOR_DATABASE_FILE, isFull);
 }
 
-export function setSwitch(name, isOn) {
-  const control = screen.getByRole('switch', { name });
+// Queried by label, since Testing Library gives no role to the switch of the Android preset.
+export function setSwitch(label, isOn) {
+  const control = screen.getByLabelText(label);
   return runAndFlush(() => fireEvent(control, 'valueChange', isOn));
 }
 
