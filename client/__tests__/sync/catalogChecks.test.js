@@ -35,7 +35,7 @@ async function enterForeground() {
   await flushPromises();
 }
 
-async function reconnect() {
+async function cycleConnection() {
   services.connectivity.setConnected(false);
   services.connectivity.setConnected(true);
   await flushPromises();
@@ -110,7 +110,7 @@ describe('while the app is open', () => {
 
     await advanceHours(24);
     await enterForeground();
-    await reconnect();
+    await cycleConnection();
 
     expect(server.countRequests('/catalog/meta')).toBe(1);
   });
@@ -149,7 +149,7 @@ describe('when the connection returns', () => {
   test('checks at once', async () => {
     server.publishCatalog(buildVersion(8));
 
-    await reconnect();
+    await cycleConnection();
 
     expect(getVersion()).toBe(8);
   });
@@ -159,7 +159,7 @@ describe('when the connection returns', () => {
     await restartStores();
     server.publishCatalog(buildVersion(8));
 
-    await reconnect();
+    await cycleConnection();
     await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
 
     expect(getVersion()).toBe(8);
