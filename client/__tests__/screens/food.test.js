@@ -19,10 +19,9 @@ function pressChip(name) {
   return pressControl('checkbox', name);
 }
 
+// Testing Library's role query does not recognize Android's native switch.
 function switchOpenNowOn() {
-  return runAndFlush(() =>
-    fireEvent(screen.getByRole('switch', { name: 'Open now' }), 'valueChange', true),
-  );
+  return runAndFlush(() => fireEvent(screen.getByLabelText('Open now'), 'valueChange', true));
 }
 
 describe('the chips', () => {
