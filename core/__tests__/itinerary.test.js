@@ -94,7 +94,9 @@ describe('the cost of a stop', () => {
     (source, expiresOn, today, expected) => {
       const coupons = [buildCoupon({ source, expiresOn, percentOff: '10' })];
 
-      expect(evaluateOneStop({ catalog: { coupons }, today }).cost).toBe(expected);
+      const stops = [buildStop({ plannedTotal: null })];
+
+      expect(evaluateOneStop({ catalog: { coupons }, stops, today }).cost).toBe(expected);
     },
   );
 });

@@ -37,7 +37,7 @@ describe('validateMember', () => {
   });
 
   test('words a range in the chosen units', () => {
-    expect(validateMember(buildMember({ weightKg: 400 }), 'imperial')).toEqual({
+    expect(validateMember(buildMember({ weightKg: 400 }), { weightKg: 'imperial' })).toEqual({
       weightKg: 'Enter a weight from 5 to 661 lb.',
     });
   });

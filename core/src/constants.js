@@ -7,6 +7,11 @@ export const ACTIVITY_CATEGORY_NAMES = {
   free: 'Free',
 };
 
+/** A place's own label. `free` holds lookouts and parks; its price says whether a visit is free. */
+export const PLACE_CATEGORY_NAMES = new Map(
+  Object.entries({ ...ACTIVITY_CATEGORY_NAMES, free: 'Sights' }),
+);
+
 export const REGION_NAMES = {
   north: 'North Shore',
   east: 'East Side',

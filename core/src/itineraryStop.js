@@ -21,7 +21,6 @@ function listGroupChanges({ stop, option, participants }) {
   const removedCount = stop.memberIds.length - participants.length;
   if (removedCount > 0) changes.push({ type: 'memberRemoved', count: removedCount });
   if (participants.length === 0) changes.push({ type: 'noParticipants' });
-  else if (!participants.some(isAdult)) changes.push({ type: 'noAdult' });
 
   const failures = option ? findFailures(option.limits, participants) : [];
   if (failures.length > 0) changes.push({ type: 'ineligible', failures });
@@ -29,6 +28,9 @@ function listGroupChanges({ stop, option, participants }) {
 }
 
 function calculateCost(catalogIndex, { stop, place, option, participants, today }) {
+  // What a past stop cost does not follow today's prices and coupons.
+  if (stop.date < today && stop.plannedTotal != null)
+    return { total: stop.plannedTotal, coupon: null };
   const { offering } = option;
   if (!offering) return isFreeActivity(place, [option]) ? NO_COST : UNKNOWN_COST;
   if (participants.length === 0) return UNKNOWN_COST;
@@ -75,5 +77,6 @@ export function evaluateStop(catalogIndex, { stop, day, members, isOutsideTrip, 
 
   const endTime = calculateEndTime(stop, offering);
   const warnings = place ? listAdvisoryWarnings(catalogIndex, { placeId: place.id, day }) : [];
+  if (participants.length > 0 && !participants.some(isAdult)) warnings.push({ type: 'noAdult' });
   return { stop, place, offering, participants, endTime, cost, coupon, changes, warnings };
 }

@@ -15,7 +15,7 @@ const RANGE_MESSAGES = {
     weightKg: 'Enter a weight from 2 to 300 kg.',
   },
   imperial: {
-    heightCm: 'Enter a height from 1 ft 4 in to 7 ft 6 in.',
+    heightCm: 'Enter whole feet and inches, from 1 ft 4 in to 7 ft 6 in.',
     weightKg: 'Enter a weight from 5 to 661 lb.',
   },
 };
@@ -30,9 +30,9 @@ function isInRange(value, min, max) {
 
 /**
  * Returns the visitor's error message for each invalid field; an empty object if `member` is
- * valid. `unitSystem` ('metric' or 'imperial') only changes the wording.
+ * valid. `unitSystems` maps a measurement field to 'metric' or 'imperial', for its wording.
  */
-export function validateMember(member, unitSystem = 'metric') {
+export function validateMember(member, unitSystems = { heightCm: 'metric', weightKg: 'metric' }) {
   const errors = {};
   const nicknameLength = [...member.nickname.trim()].length;
   if (nicknameLength === 0) errors.nickname = 'Enter a name or nickname.';
@@ -43,10 +43,10 @@ export function validateMember(member, unitSystem = 'metric') {
     errors.ageYears = 'Enter whole years, from 0 to 110.';
   }
   if (member.heightCm != null && !isInRange(member.heightCm, 40, 230)) {
-    errors.heightCm = RANGE_MESSAGES[unitSystem].heightCm;
+    errors.heightCm = RANGE_MESSAGES[unitSystems.heightCm].heightCm;
   }
   if (member.weightKg != null && !isInRange(member.weightKg, 2, 300)) {
-    errors.weightKg = RANGE_MESSAGES[unitSystem].weightKg;
+    errors.weightKg = RANGE_MESSAGES[unitSystems.weightKg].weightKg;
   }
   if (!MOBILITY_VALUES.includes(member.mobility)) errors.mobility = 'Choose how they get around.';
   return errors;

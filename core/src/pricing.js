@@ -65,9 +65,9 @@ function calculateLineAmount({ price, count }) {
 }
 
 /**
- * Returns `{ total, coupon, fares, fareLines }` for one booking made `today` for `visitDate`, where
+ * Returns `{ total, coupon, saving, fares, fareLines }` for one booking made `today` for `visitDate`, where
  * total = (fares − best saving + bookingFee) × (1 + taxPercent / 100), rounded half up once.
- * `fares` is a Decimal.
+ * `saving` and `fares` are Decimals.
  */
 export function calculateQuote(catalogIndex, { offering, members, today, visitDate }) {
   const fareLines = listFareLines(catalogIndex, offering, members);
@@ -78,19 +78,19 @@ export function calculateQuote(catalogIndex, { offering, members, today, visitDa
   let total = coupon ? fares.minus(saving) : fares;
   if (offering.bookingFee) total = total.plus(parseCatalogAmount(offering.bookingFee));
   if (offering.taxPercent) total = total.plus(calculatePercentage(total, offering.taxPercent));
-  return { total: roundToCents(total), coupon, fares, fareLines };
+  return { total: roundToCents(total), coupon, saving, fares, fareLines };
 }
 
 /**
  * Returns the quote (see calculateQuote) for the earliest visit during the optional `trip`, with
- * `fares` as a decimal string.
+ * `saving` and `fares` as decimal strings.
  */
 export function calculateGroupTotal(catalogIndex, { offeringId, members, today, trip }) {
   const offering = catalogIndex.getOffering(offeringId);
   if (!offering) throw new Error(`No offering has offeringId "${offeringId}"`);
   const visitDate = getEarliestVisitDate({ today, trip });
   const quote = calculateQuote(catalogIndex, { offering, members, today, visitDate });
-  return { ...quote, fares: roundToCents(quote.fares) };
+  return { ...quote, saving: roundToCents(quote.saving), fares: roundToCents(quote.fares) };
 }
 
 /**

@@ -1,5 +1,5 @@
 import MiniSearch from 'minisearch';
-import { REGION_NAMES } from './constants.js';
+import { PLACE_CATEGORY_NAMES, REGION_NAMES } from './constants.js';
 import { normalizeText } from './text.js';
 
 export const MAX_QUERY_LENGTH = 100;
@@ -24,7 +24,8 @@ export function prepareSearchIndex(catalogIndex) {
     });
     for (const { id, name, category, region } of catalogIndex.places) {
       const providerNames = catalogIndex.getOfferings(id).map((row) => row.providerName);
-      const keywords = [category, REGION_NAMES[region], ...providerNames].join(' ');
+      const categoryNames = [category, PLACE_CATEGORY_NAMES.get(category)];
+      const keywords = [...categoryNames, REGION_NAMES[region], ...providerNames].join(' ');
       searchIndex.add({ id, name, keywords });
     }
     searchIndexes.set(catalogIndex, searchIndex);

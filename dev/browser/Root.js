@@ -1,3 +1,4 @@
+import './phoneControls.css';
 import { App } from '@kakou/client/src/App';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -24,9 +25,6 @@ window.kakouDev = {
   services,
   storeVisitorData: (data) => storeVisitorData(services, data),
 };
-
-// A phone draws no focus outline inside a text field; the field's own border shows focus.
-document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none; }</style>');
 
 export function Root() {
   const insets =

@@ -1,8 +1,9 @@
+import { CalendarPanel } from '@kakou/client/src/components/CalendarPanel';
 import { useTheme } from '@kakou/client/src/hooks/useTheme';
 import { FONTS } from '@kakou/client/src/styles/tokens';
 import { useEffect } from 'react';
 
-export function DatePicker({ date, label, onChange }) {
+export function DatePicker({ date, label, onChange, onDismiss }) {
   const { colors, isDark } = useTheme();
   const style = {
     minHeight: 44,
@@ -15,13 +16,15 @@ export function DatePicker({ date, label, onChange }) {
   };
   // The input is uncontrolled, because a partly typed date has no value.
   return (
-    <input
-      type="date"
-      aria-label={`${label} picker`}
-      defaultValue={date}
-      onChange={({ target }) => /^2\d{3}-/.test(target.value) && onChange(target.value)}
-      style={style}
-    />
+    <CalendarPanel date={date} onChange={onChange} onDismiss={onDismiss}>
+      <input
+        type="date"
+        aria-label={`${label} picker`}
+        defaultValue={date}
+        onChange={({ target }) => /^2\d{3}-/.test(target.value) && onChange(target.value)}
+        style={style}
+      />
+    </CalendarPanel>
   );
 }
 

@@ -59,6 +59,9 @@ export function createFakeDatabaseService() {
       files.delete(fileName);
     },
 
+    /** SQLite's WebAssembly compiles in real time, which fake timers do not wait for. */
+    waitUntilLoaded: () => sqlJsPromise,
+
     /** While `isFull`, every write to `fileName` rejects. */
     setDiskFull(fileName, isFull = true) {
       if (isFull) failingFileNames.add(fileName);

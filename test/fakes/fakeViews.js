@@ -1,8 +1,13 @@
 import { Text, TextInput } from 'react-native';
+import { CalendarPanel } from '../../client/src/components/CalendarPanel';
 
 /** A test picks a date with `fireEvent.changeText(getByLabelText('<label> picker'), 'YYYY-MM-DD')`. */
-export function FakeDatePicker({ date, label, onChange }) {
-  return <TextInput aria-label={`${label} picker`} value={date} onChangeText={onChange} />;
+export function FakeDatePicker({ date, label, onChange, onDismiss }) {
+  return (
+    <CalendarPanel date={date} onChange={onChange} onDismiss={onDismiss}>
+      <TextInput aria-label={`${label} picker`} value={date} onChangeText={onChange} />
+    </CalendarPanel>
+  );
 }
 
 /** A test sends its outcome with `fireEvent(element, 'load')` or `fireEvent(element, 'error')`. */

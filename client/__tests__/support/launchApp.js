@@ -25,6 +25,7 @@ export async function runAndFlush(action) {
 
 /** Mounts the whole app on `services`. A second call with the same services is a restart. */
 export async function renderApp(services) {
+  await services.database.waitUntilLoaded();
   render(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
       <App services={services} />

@@ -26,7 +26,7 @@ function FirstDownloadStatus() {
       <MessageView
         scene="lighthouse"
         title="The guide isn’t downloaded yet"
-        text={`${describeCause(failure, isConnected)} Kākou downloads the guide once, and then works offline.`}
+        text={`${describeCause(failure, isConnected)} After one download, Kākou works offline.`}
         actionLabel="Retry"
         actionIcon="refresh"
         isBusy={isRefreshing}

@@ -1,4 +1,5 @@
 import { ACTIVITY_CATEGORY_NAMES } from '@kakou/core';
+import { useRef } from 'react';
 import { Chip, ChipScroller } from './Chip';
 
 const CATEGORY_ICONS = {
@@ -12,8 +13,16 @@ const CATEGORY_ICONS = {
 
 /** `category` is null for all categories. */
 export function CategoryChips({ category, onChange }) {
+  const scrollRef = useRef(null);
+
+  // Home can select Free, the last chip. The content's width changes as All gains or loses its check mark.
+  function revealSelection() {
+    if (category === 'free') scrollRef.current?.scrollToEnd({ animated: false });
+    if (!category) scrollRef.current?.scrollTo({ x: 0, animated: false });
+  }
+
   return (
-    <ChipScroller>
+    <ChipScroller ref={scrollRef} onContentSizeChange={revealSelection}>
       <Chip role="radio" label="All" isSelected={!category} onPress={() => onChange(null)} />
       {Object.entries(ACTIVITY_CATEGORY_NAMES).map(([value, label]) => (
         <Chip

@@ -5,8 +5,11 @@ import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
-/** With `isSelected` it is a checkbox or, by `role`, a radio; without, a button. */
-export function Chip({ label, icon, leading, isSelected, role, ...touchableProps }) {
+/**
+ * With `isSelected` it is a checkbox or, by `role`, a radio; without, a button.
+ * `isInGrid` lines chips up three to a Row.
+ */
+export function Chip({ label, icon, isSelected, isInGrid = false, role, ...touchableProps }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'primary';
   const iconName = isSelected ? 'checkmark' : icon;
@@ -14,10 +17,10 @@ export function Chip({ label, icon, leading, isSelected, role, ...touchableProps
     <Touchable
       role={role ?? (isSelected === undefined ? 'button' : 'checkbox')}
       aria-checked={isSelected}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isInGrid && styles.gridChip, isSelected && styles.selected]}
       {...touchableProps}
     >
-      {leading ?? (iconName && <Icon name={iconName} size={17} color={color} />)}
+      {iconName && <Icon name={iconName} size={17} color={color} />}
       <ThemedText variant="secondary" weight="semibold" color={color} style={styles.label}>
         {label}
       </ThemedText>
@@ -26,7 +29,7 @@ export function Chip({ label, icon, leading, isSelected, role, ...touchableProps
 }
 
 /** One line of chips that scrolls sideways, to the edges of a parent with the usual gutter. */
-export function ChipScroller({ children }) {
+export function ChipScroller(scrollViewProps) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -35,9 +38,8 @@ export function ChipScroller({ children }) {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
-    >
-      {children}
-    </ScrollView>
+      {...scrollViewProps}
+    />
   );
 }
 
@@ -54,6 +56,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  gridChip: { minWidth: '31.4%', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useUnitSystem } from '../hooks/useStores';
 import { SPACING } from '../styles/tokens';
 import { describeFailure } from '../utils/describeFailure';
+import { selectMainFailures } from '../utils/selectMainFailures';
 import { IconText } from './IconText';
 import { TextButton } from './TextButton';
 
@@ -14,8 +15,8 @@ export function getMeasurementName(rule) {
 /** Links to the form of each member whose missing measurement is the only obstacle. */
 export function MeasurementLinks({ failures }) {
   const navigation = useNavigation();
-  if (!failures.every(isMeasurementNeeded)) return null;
-  return failures.map(({ member, rule }) => (
+  const fixableFailures = selectMainFailures(failures).filter(isMeasurementNeeded);
+  return fixableFailures.map(({ member, rule }) => (
     <TextButton
       key={member.id + rule}
       label={`Add ${member.nickname}’s ${getMeasurementName(rule)}`}
@@ -26,10 +27,11 @@ export function MeasurementLinks({ failures }) {
   ));
 }
 
-/** One line per failure (see findFailures in core). */
+/** One line per member who cannot go, or per failure if a single member has them all. */
 export function FailureList({ failures }) {
   const unitSystem = useUnitSystem();
-  return failures.map((failure) => (
+  const mainFailures = selectMainFailures(failures);
+  return (mainFailures.length > 1 ? mainFailures : failures).map((failure) => (
     <IconText
       key={failure.member.id + failure.rule}
       icon={isMeasurementNeeded(failure) ? 'help-circle' : 'close-circle'}

@@ -1,6 +1,6 @@
 import { ISLAND_OUTLINE } from '@kakou/core';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Polygon, RadialGradient, Stop } from 'react-native-svg';
+import Svg, { Path, Polygon } from 'react-native-svg';
 import { useTheme } from '../hooks/useTheme';
 import { ThemedText } from './ThemedText';
 
@@ -8,6 +8,7 @@ const BOUNDS = { west: -159.84, east: -159.24, north: 22.28, south: 21.82 };
 // At 22° north a degree of longitude is 0.927 of a degree of latitude, which gives this size.
 const WIDTH = 400;
 const HEIGHT = 331;
+const MARKER_BOX_SIZE = 160;
 
 function projectPoint({ lat, lng }) {
   return {
@@ -16,8 +17,21 @@ function projectPoint({ lat, lng }) {
   };
 }
 
-const COASTLINE = ISLAND_OUTLINE.map(([lng, lat]) => projectPoint({ lat, lng }))
-  .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
+const SUMMIT = projectPoint({ lat: 22.07, lng: -159.5 });
+
+/** Returns the coastline's points, shrunk toward the summit by `scale`. */
+function scaleCoastline(scale) {
+  return ISLAND_OUTLINE.map(([lng, lat]) => projectPoint({ lat, lng }))
+    .map(({ x, y }) => [SUMMIT.x + (x - SUMMIT.x) * scale, SUMMIT.y + (y - SUMMIT.y) * scale])
+    .join(' ');
+}
+
+const COASTLINE = scaleCoastline(1);
+// The terraces, the peaks and the waves are decoration, not survey data.
+const TERRACES = [0.8, 0.58, 0.36].map(scaleCoastline);
+const PEAKS = `M${SUMMIT.x - 30} ${SUMMIT.y + 14} l13 -20 l7 9 l11 -21 l13 22 l5 -6 l11 16 z`;
+const WAVES = ['30 48', '64 70', '352 30', '356 272', '30 268', '96 300']
+  .map((origin) => `M${origin} q5 -5 10 0 t10 0`)
   .join(' ');
 
 /** Our own drawing of Kauaʻi, which needs no connection. `children` are MapMarkers. */
@@ -32,12 +46,6 @@ export function IslandMap({ children, style }) {
         viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
         style={StyleSheet.absoluteFill}
       >
-        <Defs>
-          <RadialGradient id="land" cx="54%" cy="44%" r="58%">
-            <Stop offset="0" stopColor={colors.landHigh} />
-            <Stop offset="1" stopColor={colors.land} />
-          </RadialGradient>
-        </Defs>
         <Polygon
           points={COASTLINE}
           stroke={colors.seaShallow}
@@ -46,10 +54,22 @@ export function IslandMap({ children, style }) {
         />
         <Polygon
           points={COASTLINE}
-          fill="url(#land)"
+          fill={colors.land}
           stroke={colors.shore}
-          strokeWidth={4}
+          strokeWidth={5}
           strokeLinejoin="round"
+        />
+        {TERRACES.map((points, terraceIndex) => (
+          <Polygon key={terraceIndex} points={points} fill={colors.landHigh} opacity={0.4} />
+        ))}
+        <Path d={PEAKS} fill={colors.shore} opacity={0.85} />
+        <Path
+          d={WAVES}
+          fill="none"
+          stroke={colors.onHeader}
+          opacity={0.6}
+          strokeWidth={2}
+          strokeLinecap="round"
         />
       </Svg>
       {children}
@@ -72,8 +92,6 @@ export function MapMarker({ lat, lng, children }) {
   const position = { left: `${(x / WIDTH) * 100}%`, top: `${(y / HEIGHT) * 100}%` };
   return <View style={[styles.marker, position]}>{children}</View>;
 }
-
-const MARKER_BOX_SIZE = 160;
 
 const styles = StyleSheet.create({
   map: { aspectRatio: WIDTH / HEIGHT },

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createStylesHook } from '../hooks/useTheme';
-import { RADII, SPACING } from '../styles/tokens';
+import { RADII } from '../styles/tokens';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -40,6 +40,7 @@ export function MemberToggles({ members, excludedIds, onChange }) {
               variant="badge"
               color={isGoing ? 'text' : 'secondary'}
               numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
               style={!isGoing && styles.excludedName}
             >
               {member.nickname}
@@ -53,11 +54,9 @@ export function MemberToggles({ members, excludedIds, onChange }) {
 
 const useStyles = createStylesHook((colors) => ({
   toggle: {
-    minWidth: 52,
-    maxWidth: 104,
+    width: 56,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: SPACING.xs,
   },
   excludedAvatar: { opacity: 0.4 },
   excludedName: { textDecorationLine: 'line-through' },

@@ -1,7 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLinks } from '../hooks/useLinks';
 import { useLocationStore } from '../hooks/useStores';
+import { SPACING } from '../styles/tokens';
 import { HeaderButton } from './HeaderButton';
 import { Notice } from './Notice';
+import { Row } from './Row';
+import { TextButton } from './TextButton';
 
 const FAILURE_REASONS = {
   denied: 'Kākou isn’t allowed to use your location',
@@ -27,15 +33,31 @@ export function NearMeButton() {
 
 /** Says why a list is sorted by name although "Near me" was tapped. */
 export function NearMeNotice() {
-  const { status, startNearMe } = useLocationStore();
+  const { status, startNearMe, stopNearMe } = useLocationStore();
   const { openSettings } = useLinks();
-  if (!FAILURE_REASONS[status]) return null;
+  const reason = FAILURE_REASONS[status];
+  useAnnouncement(useIsFocused() && reason);
+  if (!reason) return null;
+
+  function handleOpenSettings() {
+    stopNearMe();
+    openSettings();
+  }
+
   return (
-    <Notice
-      icon="location-outline"
-      lines={[`${FAILURE_REASONS[status]}, so the list is sorted by name.`]}
-      actionLabel={status === 'denied' ? 'Open Settings' : 'Try again'}
-      onAction={status === 'denied' ? openSettings : startNearMe}
-    />
+    <Notice icon="location-outline" lines={[`${reason}, so the list is sorted by name.`]}>
+      <Row gap="xl" style={styles.actions}>
+        {status === 'denied' ? (
+          <TextButton label="Open Settings" onPress={handleOpenSettings} />
+        ) : (
+          <TextButton label="Try again" onPress={startNearMe} />
+        )}
+        <TextButton label="Dismiss" onPress={stopNearMe} />
+      </Row>
+    </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+});

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useCatalogIndex, useCatalogStore, useDeviceStore } from '../hooks/useStores';
 import { createStylesHook } from '../hooks/useTheme';
 import { RADII, SPACING } from '../styles/tokens';
@@ -10,9 +12,11 @@ export function OfflineBanner({ style }) {
   const catalogIndex = useCatalogIndex();
   const failure = useCatalogStore((state) => state.failure);
   const isConnected = useDeviceStore((state) => state.isConnected);
-  if (!catalogIndex || (isConnected && !failure)) return null;
-
+  const isVisible = catalogIndex !== null && (!isConnected || failure !== null);
   const cause = isConnected && failure === 'storage' ? 'No space to update' : 'Offline';
+  useAnnouncement(useIsFocused() && isVisible && cause);
+  if (!isVisible) return null;
+
   return (
     <View role="alert" style={[styles.banner, style]}>
       <IconText icon="cloud-offline-outline" color="warning" weight="semibold">

@@ -14,8 +14,14 @@ const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 export function StackScreen({ title, subtitle, action, footer, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // The keyboard covers the home bar, so the padding that clears it slides under the keyboard.
+  const { aboveHomeBar } = useBottomInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={SPACING.md - aboveHomeBar}
+      style={styles.screen}
+    >
       <FocusedStatusBar />
       <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
         <BackButton />

@@ -7,11 +7,11 @@ import { IconText } from './IconText';
 import { ThemedText } from './ThemedText';
 
 /** Puts `label` above a control, and `error` (or else `hint`) below it. */
-export function FormField({ label, hint, error, children }) {
+export function FormField({ label, hint, error, onLayout, children }) {
   const styles = useStyles();
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <View style={styles.field} onLayout={onLayout}>
       <ThemedText weight="semibold">{label}</ThemedText>
       {children}
       {error ? (
@@ -29,17 +29,32 @@ export function FormField({ label, hint, error, children }) {
 }
 
 /** `label` is the accessible name. `leading`, `unit` and `trailing` sit inside the border. */
-export function TextField({ label, unit, leading, trailing, hasError, style, ...inputProps }) {
+export function TextField({
+  label,
+  unit,
+  leading,
+  trailing,
+  hasError,
+  onFocus,
+  style,
+  ...inputProps
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
   return (
     <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid, style]}>
       {leading}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondary}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && styles.multiline]}
         {...inputProps}

@@ -7,8 +7,6 @@ import { createStylesHook } from '../hooks/useTheme';
 import { RADII, SPACING } from '../styles/tokens';
 import { formatLongDate, formatTripDates } from '../utils/formatDates';
 import { formatCount } from '../utils/formatNumbers';
-import { Button } from './Button';
-import { Card } from './Card';
 import { Icon } from './Icon';
 import { Notice } from './Notice';
 import { Row } from './Row';
@@ -27,13 +25,6 @@ export function TripDatesFields({ draft }) {
   const today = useToday();
   const [openField, setOpenField] = useState(null);
   const { dates, errors, validTrip } = draft;
-  const pickerDate = dates[openField] ?? dates.startDate ?? today;
-
-  // A calendar sends no event for its preselected day, so Done accepts that day.
-  function handleDone() {
-    draft.setDate(openField, pickerDate);
-    setOpenField(null);
-  }
 
   return (
     <>
@@ -59,15 +50,12 @@ export function TripDatesFields({ draft }) {
               <ThemedText color="secondary">{date?.slice(0, 4)}</ThemedText>
             </Touchable>
             {openField === field && (
-              <Card style={styles.picker}>
-                <DatePicker
-                  label={label}
-                  date={pickerDate}
-                  onChange={(pickedDate) => draft.setDate(field, pickedDate)}
-                  onDismiss={() => setOpenField(null)}
-                />
-                <Button label="Done" variant="subtle" onPress={handleDone} />
-              </Card>
+              <DatePicker
+                label={label}
+                date={date ?? dates.startDate ?? today}
+                onChange={(pickedDate) => draft.setDate(field, pickedDate)}
+                onDismiss={() => setOpenField(null)}
+              />
             )}
           </FormField>
         );
@@ -79,7 +67,7 @@ export function TripDatesFields({ draft }) {
         />
       )}
       <View style={styles.summary}>
-        <SceneImage scene="beach-bay" style={styles.picture} />
+        <SceneImage scene="pier" style={styles.picture} />
         <Row isSpread style={styles.caption}>
           <ThemedText weight="semibold">
             {validTrip
@@ -109,14 +97,14 @@ const useStyles = createStylesHook((colors) => ({
   },
   invalidField: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
   date: { flex: 1 },
-  picker: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm },
+
   summary: {
     marginTop: SPACING.sm,
     borderRadius: RADII.card,
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  picture: { height: 150 },
+  picture: { height: 170 },
   caption: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   clear: { marginVertical: -SPACING.md, justifyContent: 'flex-end' },
 }));

@@ -1,8 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useDiscardGuard } from './useDiscardGuard';
 import { useRunAction } from './useRunAction';
 import { useServices } from './useServices';
+import { useToastStore } from './useStores';
 
 /**
  * The behavior of a screen that edits one record. Leaving with `hasChanges` asks first.
@@ -10,20 +12,11 @@ import { useServices } from './useServices';
  */
 export function useFormScreen({ hasChanges }) {
   const navigation = useNavigation();
-  const { dialogs, haptics } = useServices();
+  const { haptics } = useServices();
+  const hideToast = useToastStore((state) => state.hideToast);
   const runAction = useRunAction();
   const [status, setStatus] = useState('editing');
-
-  usePreventRemove(hasChanges && status !== 'saved', async ({ data }) => {
-    const shouldDiscard = await dialogs.confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered here hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (shouldDiscard) navigation.dispatch(data.action);
-  });
+  useDiscardGuard(hasChanges && status !== 'saved');
 
   // Runs after the render that lifts the guard above.
   useEffect(() => {
@@ -33,6 +26,7 @@ export function useFormScreen({ hasChanges }) {
   async function submitForm(write) {
     // An open keyboard would cover the toast of a failed write.
     Keyboard.dismiss();
+    hideToast();
     setStatus('saving');
     const isSaved = await runAction(write);
     if (isSaved) haptics.notifySuccess();

@@ -1,21 +1,30 @@
+import { useOfferUndo } from './useOfferUndo';
 import { useRunAction } from './useRunAction';
-import { useFavoriteStore, useShowToast } from './useStores';
+import { useStores } from './useStores';
 
-/** Returns `removeFavorite(favorite)`, which offers Undo and resolves to whether it succeeded. */
+function describeRemoval(favorites) {
+  const subject = favorites.length === 1 ? favorites[0].placeName : `${favorites.length} places`;
+  const noteCount = favorites.filter(({ note }) => note).length;
+  return `Removed ${subject}${noteCount > 0 ? ` and your ${noteCount === 1 ? 'note' : 'notes'}` : ''}`;
+}
+
+/**
+ * Returns `removeFavorite(favorite)`, which resolves to whether it succeeded. Removals in a row
+ * share one Undo, so that a second swipe does not take away the first note's.
+ */
 export function useRemoveFavorite() {
-  const deleteFavorite = useFavoriteStore((state) => state.deleteFavorite);
-  const saveFavorite = useFavoriteStore((state) => state.saveFavorite);
-  const showToast = useShowToast();
+  const stores = useStores();
   const runAction = useRunAction();
+  const offerUndo = useOfferUndo();
 
-  return function removeFavorite(favorite) {
-    return runAction(async () => {
-      await deleteFavorite(favorite.placeId);
-      showToast({
-        message: `Removed ${favorite.placeName}${favorite.note ? ' and your note' : ''}`,
-        actionLabel: 'Undo',
-        onAction: () => runAction(() => saveFavorite(favorite)),
-      });
-    });
+  return async function removeFavorite(favorite) {
+    const { deleteFavorite, saveFavorite } = stores.favorites.getState();
+    if (!(await runAction(() => deleteFavorite(favorite.placeId)))) return false;
+
+    const removedFavorites = [...(stores.toast.getState().toast?.removedFavorites ?? []), favorite];
+    offerUndo({ message: describeRemoval(removedFavorites), removedFavorites }, () =>
+      Promise.all(removedFavorites.map(saveFavorite)),
+    );
+    return true;
   };
 }

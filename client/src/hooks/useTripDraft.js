@@ -1,6 +1,6 @@
 import { validateTrip } from '@kakou/core';
 import { useState } from 'react';
-import { useRunAction } from './useRunAction';
+
 import { useTrip, useTripStore } from './useStores';
 
 const NO_DATES = { startDate: null, endDate: null };
@@ -9,7 +9,7 @@ const NO_DATES = { startDate: null, endDate: null };
 export function useTripDraft() {
   const trip = useTrip();
   const { saveTrip, clearTrip } = useTripStore();
-  const runAction = useRunAction();
+
   const [editedDates, setEditedDates] = useState(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
@@ -27,16 +27,19 @@ export function useTripDraft() {
     errors: isSubmitted || isComplete ? errors : {},
     hasChanges: dates.startDate !== savedDates.startDate || dates.endDate !== savedDates.endDate,
     setDate: (field, date) => setEditedDates({ ...dates, [field]: date }),
-    writeDraft: () => (isEmpty ? clearTrip() : saveTrip(dates)),
+
+    async writeDraft() {
+      await (isEmpty ? clearTrip() : saveTrip(dates));
+      setEditedDates(null);
+    },
 
     validateDraft() {
       setIsSubmitted(true);
       return isValid;
     },
 
-    async clearDates() {
-      if (!(await runAction(clearTrip))) return;
-      setEditedDates(null);
+    clearDates() {
+      setEditedDates(NO_DATES);
       setIsSubmitted(false);
     },
   };

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { WelcomeScreen } from '../features/access/screens/WelcomeScreen';
 import { DirectionsScreen } from '../features/directions/screens/DirectionsScreen';
 import { AlmostFitsScreen } from '../features/family/screens/AlmostFitsScreen';
@@ -16,7 +17,7 @@ import { NoteScreen } from '../features/saved/screens/NoteScreen';
 import { SearchScreen } from '../features/search/screens/SearchScreen';
 import { TipsScreen } from '../features/tips/screens/TipsScreen';
 import { TripDatesScreen } from '../features/trip/screens/TripDatesScreen';
-import { useAccessStore } from '../hooks/useStores';
+import { useAccessStore, useToastStore } from '../hooks/useStores';
 import { useTheme } from '../hooks/useTheme';
 import { TabNavigator } from './TabNavigator';
 
@@ -45,14 +46,21 @@ export function RootNavigator() {
   const { colors, isDark } = useTheme();
   const accessKind = useAccessStore((state) => state.access.kind);
   const isFirstLaunch = useAccessStore((state) => state.isFirstLaunch);
+  const hideToast = useToastStore((state) => state.hideToast);
   const hasAccess = accessKind !== 'expired';
   const opensOnWelcome = !hasAccess || (isFirstLaunch && accessKind === 'trial');
+
+  // A toast's action may lead to a screen that expiry removes.
+  useEffect(() => {
+    if (!hasAccess) hideToast();
+  }, [hasAccess, hideToast]);
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
+  // The key restarts the stack when access begins or ends.
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer key={String(hasAccess)} theme={theme}>
       <Stack.Navigator
         initialRouteName={opensOnWelcome ? 'Welcome' : 'Tabs'}
         screenOptions={{ headerShown: false }}
@@ -61,11 +69,9 @@ export function RootNavigator() {
           Object.entries(GUIDE_SCREENS).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
-        {/* A new key closes these too, so the stack restarts when access begins or ends. */}
-        <Stack.Group navigationKey={hasAccess ? 'open' : 'expired'}>
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
-          <Stack.Screen name="MyData" component={MyDataScreen} />
-        </Stack.Group>
+
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="MyData" component={MyDataScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,21 +2,24 @@ import { toDateString, toLocalDate } from '@kakou/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { CalendarPanel } from '../components/CalendarPanel';
 import { useTheme } from '../hooks/useTheme';
 
-function InlineCalendar({ date, label, onChange }) {
+function InlineCalendar({ date, label, onChange, onDismiss }) {
   const { colors, isDark } = useTheme();
   return (
-    <DateTimePicker
-      mode="date"
-      display="inline"
-      value={toLocalDate(date)}
-      accessibilityLabel={label}
-      accentColor={colors.link}
-      themeVariant={isDark ? 'dark' : 'light'}
-      onValueChange={(_event, localDate) => onChange(toDateString(localDate))}
-      style={styles.calendar}
-    />
+    <CalendarPanel date={date} onChange={onChange} onDismiss={onDismiss}>
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        value={toLocalDate(date)}
+        accessibilityLabel={label}
+        accentColor={colors.link}
+        themeVariant={isDark ? 'dark' : 'light'}
+        onValueChange={(_event, localDate) => onChange(toDateString(localDate))}
+        style={styles.calendar}
+      />
+    </CalendarPanel>
   );
 }
 
@@ -53,8 +56,8 @@ function CalendarDialog({ date, onChange, onDismiss }) {
 
 /**
  * Takes `{ date, label, onChange, onDismiss }`; dates are YYYY-MM-DD. iOS shows a calendar while
- * mounted and calls `onChange` per tap. Android opens the system dialog once per mount, calls
- * `onChange` on OK, and calls `onDismiss` whenever the dialog closes.
+ * mounted, and calls `onChange` per tap and both callbacks on Done. Android opens the system dialog
+ * once per mount, calls `onChange` on OK, and calls `onDismiss` whenever the dialog closes.
  */
 export const DatePicker = Platform.OS === 'android' ? CalendarDialog : InlineCalendar;
 

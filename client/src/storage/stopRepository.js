@@ -8,11 +8,15 @@ export function createStopRepository(database) {
       }));
     },
 
+    // An upsert keeps the rowid, which orders stops that have the same time.
     saveStop(stop) {
       return database.runAsync(
-        `REPLACE INTO stops
+        `INSERT INTO stops
            (id, placeId, placeName, offeringId, providerName, date, time, memberIdsJson, plannedTotal)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+         VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9)
+         ON CONFLICT (id) DO UPDATE SET
+           placeId = ?2, placeName = ?3, offeringId = ?4, providerName = ?5,
+           date = ?6, time = ?7, memberIdsJson = ?8, plannedTotal = ?9`,
         [
           stop.id,
           stop.placeId,

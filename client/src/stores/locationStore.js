@@ -7,13 +7,14 @@ export function createLocationStore({ location, errorReporter }) {
   return createStore((set, get) => ({
     ...OFF_STATE,
 
+    /** Keeps the previous position, if any, until there is a new result. */
     async startNearMe() {
-      set({ status: 'locating', position: null });
+      set({ status: 'locating' });
       const result = await location.getPosition().catch((error) => {
         errorReporter.reportError(error);
         return { status: 'timeout' };
       });
-      if (get().status === 'locating') set(result);
+      if (get().status === 'locating') set({ ...OFF_STATE, ...result });
     },
 
     stopNearMe: () => set(OFF_STATE),

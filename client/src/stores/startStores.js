@@ -13,15 +13,25 @@ export function startStores(stores, { appState, clock, connectivity }) {
     minuteTimer = setTimeout(handleMinute, MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS));
   }
 
-  function handleForeground() {
-    handleMinute();
+  function refreshCatalogIfFailed() {
     if (stores.catalog.getState().failure) refreshCatalog();
   }
 
-  function handleConnectivity(isConnected) {
+  function handleForeground() {
+    handleMinute();
+    refreshCatalogIfFailed();
+    const { status, startNearMe } = stores.location.getState();
+    if (status === 'found') startNearMe();
+  }
+
+  async function handleConnectivity(isConnected) {
     const hasReconnected = isConnected && !stores.device.getState().isConnected;
     setIsConnected(isConnected);
-    if (hasReconnected) refreshCatalog();
+    if (!hasReconnected) return;
+    // A refresh in flight began on the lost connection, and may yet fail.
+    const wasRefreshing = stores.catalog.getState().isRefreshing;
+    await refreshCatalog();
+    if (wasRefreshing) refreshCatalogIfFailed();
   }
 
   handleMinute();

@@ -1,4 +1,4 @@
-import { ACTIVITY_CATEGORY_NAMES, REGION_NAMES } from '@kakou/core';
+import { PLACE_CATEGORY_NAMES, REGION_NAMES } from '@kakou/core';
 import {
   formatSeason,
   formatShortTime,
@@ -11,10 +11,9 @@ import { capitalizeText, joinDetails } from './formatText';
 
 export const ROAD_TYPE_NAMES = { paved: 'Paved', dirt: 'Dirt', fourWheelDrive: '4WD only' };
 
-/** The category `free` holds lookouts and parks; the price label says whether a visit is free. */
 export function getCategoryName(place) {
   if (place.kind === 'food') return capitalizeText(place.category);
-  return place.category === 'free' ? 'Sights' : ACTIVITY_CATEGORY_NAMES[place.category];
+  return PLACE_CATEGORY_NAMES.get(place.category);
 }
 
 export function describeCategoryAndRegion(place) {

@@ -25,6 +25,13 @@ export function describeStopCost(cost) {
   return Number(cost) === 0 ? 'Free' : formatTotal(cost);
 }
 
+function describePriceChange(previousCost, cost) {
+  const [before, after] = [previousCost, cost].map((amount) =>
+    amount === null ? 'unknown' : describeStopCost(amount).toLowerCase(),
+  );
+  return `Was ${before}, now ${after}`;
+}
+
 function describeChange(change, { stop, offering, cost }, unitSystem) {
   const date = formatShortDate(stop.date);
   switch (change.type) {
@@ -51,7 +58,7 @@ function describeChange(change, { stop, offering, cost }, unitSystem) {
     case 'ineligible':
       return change.failures.map((failure) => describeFailure(failure, unitSystem));
     case 'priceChanged':
-      return `Was ${describeStopCost(change.previousTotal).toLowerCase()}, now ${describeStopCost(cost).toLowerCase()}`;
+      return describePriceChange(change.previousTotal, cost);
     default:
       throw new Error(`Unknown change type "${change.type}"`);
   }
@@ -70,6 +77,7 @@ export function createDayShareText(day) {
         getStopName(evaluation),
         evaluation.stop.providerName,
       ]),
+      evaluation.changes.length > 0 && 'This stop has changed. Check it before you go.',
       evaluation.place && createMapUrl(evaluation.place),
     ]
       .filter(Boolean)

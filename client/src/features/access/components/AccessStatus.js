@@ -17,7 +17,7 @@ const PERIODS = {
 function describeTimeLeft(milliseconds) {
   const totalMinutes = Math.max(1, Math.ceil(milliseconds / 60_000));
   const hours = Math.floor(totalMinutes / 60);
-  if (hours >= 48) return `${formatCount(Math.floor(hours / 24), 'day')} left`;
+  if (hours >= 48) return `${formatCount(Math.round(hours / 24), 'day')} left`;
   const minutes = totalMinutes % 60;
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`, 'left']
     .filter(Boolean)

@@ -1,7 +1,11 @@
 import { useEffect } from 'react';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAccessStore, useShowToast } from '../../../hooks/useStores';
+
+const PENDING_TITLE = 'Awaiting store approval';
+const NO_PRICE_TEXT = 'We couldn’t get the price from the store.';
 
 const BUY_TOASTS = {
   purchased: { message: 'Mahalo! Your 30-day pass is active.' },
@@ -20,6 +24,9 @@ export function PurchaseButtons({ onPurchased }) {
   const { product, purchaseStatus, loadProduct, buyPass, restorePurchases } = useAccessStore();
   const showToast = useShowToast();
   const isPending = purchaseStatus === 'pending';
+
+  useAnnouncement(isPending && PENDING_TITLE);
+  useAnnouncement(product.status === 'unavailable' && NO_PRICE_TEXT);
 
   useEffect(() => {
     loadProduct();
@@ -40,14 +47,14 @@ export function PurchaseButtons({ onPurchased }) {
       {isPending && (
         <Notice
           icon="hourglass-outline"
-          title="Awaiting store approval"
-          lines={['Your pass starts by itself once the store approves it.']}
+          title={PENDING_TITLE}
+          lines={['Your pass starts as soon as it is approved.']}
         />
       )}
       {product.status === 'unavailable' && (
         <Notice
           icon="cloud-offline-outline"
-          lines={['We couldn’t get the price from the store.']}
+          lines={[NO_PRICE_TEXT]}
           actionLabel="Retry"
           onAction={loadProduct}
         />

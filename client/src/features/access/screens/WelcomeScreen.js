@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
@@ -8,7 +9,7 @@ import { TextButton } from '../../../components/TextButton';
 import { ThemedText } from '../../../components/ThemedText';
 import { useBottomInsets } from '../../../hooks/useBottomInsets';
 import { useAccessStore } from '../../../hooks/useStores';
-import { createStylesHook } from '../../../hooks/useTheme';
+import { createStylesHook, useTheme } from '../../../hooks/useTheme';
 import { RADII, SPACING } from '../../../styles/tokens';
 import { AccessStatus } from '../components/AccessStatus';
 import { Benefits } from '../components/Benefits';
@@ -16,6 +17,7 @@ import { PurchaseButtons } from '../components/PurchaseButtons';
 
 export function WelcomeScreen({ navigation }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const { aboveHomeBar } = useBottomInsets();
   const hasAccess = useAccessStore((state) => state.access.kind !== 'expired');
@@ -31,6 +33,11 @@ export function WelcomeScreen({ navigation }) {
     <View style={styles.screen}>
       <FocusedStatusBar barStyle="light" />
       <SceneImage scene="sunset" style={styles.artwork} />
+      <LinearGradient
+        colors={[colors.scrim, colors.scrimClear]}
+        locations={[0, 0.55]}
+        style={styles.artwork}
+      />
       <ScrollView bounces={false} style={{ marginTop: top }} contentContainerStyle={styles.content}>
         <View style={styles.brand}>
           <ThemedText variant="display" color="onHeader" role="heading" maxFontSizeMultiplier={1.4}>
@@ -53,7 +60,7 @@ export function WelcomeScreen({ navigation }) {
           <PurchaseButtons onPurchased={openHome} />
           <View>
             <ThemedText variant="secondary" color="secondary" style={styles.terms}>
-              The first 24 hours are free. A pass is one payment and does not renew.
+              24 hours free, then one payment. It does not renew.
             </ThemedText>
             <Row gap="xxl" style={styles.links}>
               <TextButton label="My Data" onPress={() => navigation.navigate('MyData')} />
@@ -75,7 +82,7 @@ const useStyles = createStylesHook((colors) => ({
   content: { flexGrow: 1 },
   brand: { flexGrow: 1, minHeight: 170, padding: SPACING.xxl, paddingTop: SPACING.md },
   panel: {
-    gap: SPACING.sm + 2,
+    gap: SPACING.sm,
     padding: SPACING.xxl,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

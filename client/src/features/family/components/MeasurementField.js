@@ -8,9 +8,9 @@ const UNITS = {
 };
 
 /** `name` is 'Height' or 'Weight'. `texts` holds one text per unit. */
-export function MeasurementField({ name, texts, unitSystem, error, onChange }) {
+export function MeasurementField({ name, texts, unitSystem, error, onChange, onFocus, onLayout }) {
   return (
-    <FormField label={`${name} (optional)`} error={error}>
+    <FormField label={`${name} (optional)`} error={error} onLayout={onLayout}>
       <View style={styles.inputs}>
         {UNITS[name][unitSystem].map((unit, unitIndex) => (
           <TextField
@@ -19,6 +19,7 @@ export function MeasurementField({ name, texts, unitSystem, error, onChange }) {
             unit={unit}
             value={texts[unitIndex]}
             inputMode="decimal"
+            onFocus={onFocus}
             hasError={Boolean(error)}
             onChangeText={(text) =>
               onChange(texts.map((other, index) => (index === unitIndex ? text : other)))

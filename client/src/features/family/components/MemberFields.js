@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { RowGroup } from '../../../components/Card';
 import { RadioRow } from '../../../components/RadioRow';
 import { Section } from '../../../components/Section';
@@ -19,20 +20,28 @@ const MOBILITY_ROWS = {
   },
 };
 
-/** `form` is the result of useMemberForm. */
-export function MemberFields({ form }) {
+/** `form` is the result of useMemberForm, and `scroller` of useFieldScroller. */
+export function MemberFields({ form, scroller }) {
+  const ageInputRef = useRef(null);
   const { values, errors, setValue, getMeasurementProps } = form;
   const { unitSystem, savePreference } = usePreferenceStore();
   const runAction = useRunAction();
 
   return (
     <>
-      <FormField label="Nickname" error={errors.nickname}>
+      <FormField
+        label="Nickname"
+        error={errors.nickname}
+        onLayout={scroller.trackField('nickname')}
+      >
         <TextField
           label="Nickname"
           placeholder="Mom, Kai, Tūtū…"
           value={values.nickname}
           autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => ageInputRef.current.focus()}
           autoCorrect={false}
           hasError={Boolean(errors.nickname)}
           onChangeText={(text) => setValue('nickname', text)}
@@ -42,10 +51,13 @@ export function MemberFields({ form }) {
         label="Age"
         hint="Their age during the trip. Enter 0 for a baby."
         error={errors.ageYears}
+        onLayout={scroller.trackField('ageYears')}
       >
         <TextField
           label="Age"
+          ref={ageInputRef}
           unit="years"
+          onFocus={() => scroller.revealField('ageYears')}
           value={values.ageText}
           inputMode="numeric"
           hasError={Boolean(errors.ageYears)}
@@ -61,11 +73,15 @@ export function MemberFields({ form }) {
       <MeasurementField
         name="Height"
         error={errors.heightCm}
+        onLayout={scroller.trackField('heightCm')}
+        onFocus={() => scroller.revealField('heightCm')}
         {...getMeasurementProps('heightCm')}
       />
       <MeasurementField
         name="Weight"
         error={errors.weightKg}
+        onLayout={scroller.trackField('weightKg')}
+        onFocus={() => scroller.revealField('weightKg')}
         {...getMeasurementProps('weightKg')}
       />
       <SwitchRow

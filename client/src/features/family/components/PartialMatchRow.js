@@ -7,6 +7,7 @@ import { useUnitSystem } from '../../../hooks/useStores';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { RADII, SPACING } from '../../../styles/tokens';
 import { describeFailure } from '../../../utils/describeFailure';
+import { selectMainFailures } from '../../../utils/selectMainFailures';
 
 function describeObstacle(failure, unitSystem) {
   if (failure.rule !== 'minAge') return describeFailure(failure, unitSystem);
@@ -19,11 +20,6 @@ export function PartialMatchRow({ match, participantCount, days }) {
   const { place, option, eligibleMembers, failures } = match;
   const options = useMemo(() => [option], [option]);
 
-  // One reason per person is enough here; Place Detail lists them all.
-  const firstFailures = failures.filter(
-    (failure) => failures.find(({ member }) => member === failure.member) === failure,
-  );
-
   return (
     <PlaceRow place={place} options={options} days={days}>
       <View style={styles.explanation}>
@@ -31,7 +27,9 @@ export function PartialMatchRow({ match, participantCount, days }) {
           <ThemedText variant="secondary" weight="bold">
             {`${eligibleMembers.length} of ${participantCount} can go. `}
           </ThemedText>
-          {firstFailures.map((failure) => describeObstacle(failure, unitSystem)).join(' ')}
+          {selectMainFailures(failures)
+            .map((failure) => describeObstacle(failure, unitSystem))
+            .join(' ')}
         </ThemedText>
         <MeasurementLinks failures={failures} />
       </View>

@@ -46,14 +46,21 @@ export function useMemberForm(savedMember, unitSystem) {
 
   const member = convertToMember(values);
   const initialMember = convertToMember(initialValues);
-  const errors = validateMember(member, unitSystem);
+  const measurements = {
+    heightCm: getDisplayedMeasurement('heightCm', values.heightCm, unitSystem),
+    weightKg: getDisplayedMeasurement('weightKg', values.weightKg, unitSystem),
+  };
+  const errors = validateMember(member, {
+    heightCm: measurements.heightCm.unitSystem,
+    weightKg: measurements.weightKg.unitSystem,
+  });
 
   function setValue(field, value) {
     setValues((currentValues) => ({ ...currentValues, [field]: value }));
   }
 
   function getMeasurementProps(field) {
-    const displayed = getDisplayedMeasurement(field, values[field], unitSystem);
+    const displayed = measurements[field];
     return {
       texts: displayed.texts,
       unitSystem: displayed.unitSystem,

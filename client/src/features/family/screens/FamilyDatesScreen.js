@@ -4,6 +4,7 @@ import { LeftOutNotice } from '../../../components/LeftOutNotice';
 import { ScreenIntro } from '../../../components/ScreenIntro';
 import { ScrollBody } from '../../../components/StackScreen';
 import { TripDatesFields } from '../../../components/TripDatesFields';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useMatchesDuring } from '../../../hooks/useMatches';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useTripDraft } from '../../../hooks/useTripDraft';
@@ -14,6 +15,7 @@ export function FamilyDatesScreen({ navigation }) {
   const draft = useTripDraft();
   const { places } = useMatchesDuring(draft.validTrip);
   const runAction = useRunAction();
+  useDiscardGuard(draft.hasChanges);
 
   async function handleNext() {
     if (!draft.validateDraft()) return;

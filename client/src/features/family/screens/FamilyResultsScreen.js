@@ -38,10 +38,14 @@ function ResultsList({ onChangeGroup }) {
   const matches = useMatches();
   const [category, setCategory] = useState(null);
   const places = useNearMeOrder(
-    useMemo(
-      () => selectActivities(catalogIndex, { ...matches, category }),
-      [catalogIndex, matches, category],
-    ),
+    useMemo(() => {
+      // The curator's order puts the best-known places first.
+      const { optionsByPlaceId } = matches;
+      const orderedPlaces = catalogIndex.catalog.places.filter(({ id }) =>
+        optionsByPlaceId.has(id),
+      );
+      return selectActivities(catalogIndex, { places: orderedPlaces, optionsByPlaceId, category });
+    }, [catalogIndex, matches, category]),
   );
   const hasMatches = matches.places.length > 0;
 

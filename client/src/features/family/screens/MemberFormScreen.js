@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ScrollBody, StackScreen } from '../../../components/StackScreen';
@@ -6,6 +6,7 @@ import { useFormScreen } from '../../../hooks/useFormScreen';
 import { useServices } from '../../../hooks/useServices';
 import { useGroupStore, useUnitSystem } from '../../../hooks/useStores';
 import { MemberFields } from '../components/MemberFields';
+import { useFieldScroller } from '../hooks/useFieldScroller';
 import { useMemberForm } from '../hooks/useMemberForm';
 
 export function MemberFormScreen({ route }) {
@@ -15,16 +16,12 @@ export function MemberFormScreen({ route }) {
   const [memberId] = useState(() => savedMember?.id ?? ids.createUuid());
   const form = useMemberForm(savedMember, useUnitSystem());
   const { isSaving, submitForm } = useFormScreen({ hasChanges: form.hasChanges });
-  const scrollRef = useRef(null);
+  const { scrollRef, ...scroller } = useFieldScroller();
 
   function handleSave() {
-    const errors = form.validateForm();
-    if (Object.keys(errors).length === 0)
-      submitForm(() => saveMember({ id: memberId, ...form.member }));
-    else
-      scrollRef.current.scrollTo({
-        y: errors.nickname || errors.ageYears ? 0 : MEASUREMENTS_OFFSET,
-      });
+    const [invalidField] = Object.keys(form.validateForm());
+    if (invalidField) scroller.revealField(invalidField);
+    else submitForm(() => saveMember({ id: memberId, ...form.member }));
   }
 
   async function handleRemove() {
@@ -47,7 +44,7 @@ export function MemberFormScreen({ route }) {
       }
     >
       <ScrollBody ref={scrollRef}>
-        <MemberFields form={form} />
+        <MemberFields form={form} scroller={scroller} />
         {savedMember && (
           <Button
             label="Remove from group"
@@ -60,9 +57,6 @@ export function MemberFormScreen({ route }) {
     </StackScreen>
   );
 }
-
-// Where the unit switch and the measurements begin, at the default text size.
-const MEASUREMENTS_OFFSET = 220;
 
 const styles = StyleSheet.create({
   save: { flex: 1 },

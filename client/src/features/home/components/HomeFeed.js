@@ -71,7 +71,7 @@ export function HomeFeed() {
           <ListRow
             icon="shield-checkmark-outline"
             title="My Data"
-            subtitle="What’s on this phone, and how to delete it"
+            subtitle="See or delete what’s on this phone"
             onPress={() => navigation.navigate('MyData')}
           />
         </RowGroup>

@@ -23,14 +23,16 @@ function PlaceCard({ place, options }) {
     >
       <PlaceImage place={place} style={styles.image} />
       <View style={styles.body}>
-        <ThemedText variant="rowTitle">{place.name}</ThemedText>
-        {ranking && <RatingLabel {...ranking} />}
-        <Row isSpread style={styles.footer}>
+        <ThemedText variant="rowTitle" numberOfLines={1}>
+          {place.name}
+        </ThemedText>
+        <Row isSpread>
           <ThemedText variant="secondary" color="secondary">
             {REGION_NAMES[place.region]}
           </ThemedText>
           <PriceLabel place={place} options={options} />
         </Row>
+        {ranking && <RatingLabel {...ranking} />}
       </View>
     </Touchable>
   );
@@ -58,8 +60,7 @@ export function PlaceCarousel({ title, places, optionsByPlaceId, onSeeAll }) {
 const useStyles = createStylesHook((colors) => ({
   scroller: { marginHorizontal: -SPACING.lg },
   cards: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  card: { width: 208, borderRadius: RADII.card, backgroundColor: colors.card, overflow: 'hidden' },
-  image: { height: 124 },
-  body: { flexGrow: 1, gap: 2, padding: SPACING.md },
-  footer: { marginTop: 'auto' },
+  card: { width: 228, borderRadius: RADII.card, backgroundColor: colors.card, overflow: 'hidden' },
+  image: { height: 132 },
+  body: { gap: 2, padding: SPACING.md },
 }));

@@ -31,10 +31,10 @@ export function Shortcuts() {
 const useStyles = createStylesHook((colors) => ({
   shortcut: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: '22%',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm - 2,
+
     paddingVertical: SPACING.md,
     borderRadius: RADII.control,
     backgroundColor: colors.card,

@@ -30,8 +30,9 @@ export function TripCard({ matchCount }) {
       <View style={styles.hero}>
         <SceneImage scene="coast-sail" style={StyleSheet.absoluteFill} />
         <LinearGradient
-          colors={[colors.scrimClear, colors.scrim]}
-          locations={[0.2, 0.85]}
+          colors={[colors.scrim, colors.scrimClear]}
+          start={{ x: 0.1, y: 0.8 }}
+          end={{ x: 0.85, y: 0.3 }}
           style={StyleSheet.absoluteFill}
         />
         <Row isSpread>
@@ -72,7 +73,7 @@ export function TripCard({ matchCount }) {
 const useStyles = createStylesHook((colors) => ({
   card: { borderRadius: RADII.card, backgroundColor: colors.card, overflow: 'hidden' },
   hero: {
-    minHeight: 240,
+    minHeight: 248,
     justifyContent: 'space-between',
     gap: SPACING.lg,
     padding: SPACING.lg - 2,
@@ -80,5 +81,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   group: { justifyContent: 'center' },
   pitch: { gap: SPACING.sm + 2 },
-  title: { maxWidth: '68%' },
+  title: { maxWidth: '60%' },
 }));

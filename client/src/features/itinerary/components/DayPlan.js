@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { MessageView } from '../../../components/MessageView';
 import { ThemedText } from '../../../components/ThemedText';
-import { View } from 'react-native';
+import { useItineraryStore } from '../../../hooks/useStores';
 import { describeCost } from '../../../utils/describeCost';
 import { formatLongDate } from '../../../utils/formatDates';
 import { formatCount } from '../../../utils/formatNumbers';
@@ -11,7 +12,10 @@ import { StopCard } from './StopCard';
 export function DayPlan({ day }) {
   const navigation = useNavigation();
 
+  const setPlanningDate = useItineraryStore((state) => state.setPlanningDate);
+
   function openActivities() {
+    setPlanningDate(day.date);
     navigation.popTo('Tabs', { screen: 'Activities' });
   }
 

@@ -57,6 +57,7 @@ export function StopFields({ draft }) {
           {slots.map(({ date }) => (
             <Chip
               key={date}
+              isInGrid
               role="radio"
               label={`${formatShortWeekday(createDay(date).weekday)}, ${formatShortDate(date)}`}
               isSelected={date === draft.date}
@@ -67,11 +68,11 @@ export function StopFields({ draft }) {
       </Section>
       {draft.evaluation && (
         <Section title="Time">
-          <StopWarnings warnings={draft.evaluation.warnings} />
           <Row>
             {draft.times.map((time) => (
               <Chip
                 key={String(time)}
+                isInGrid
                 role="radio"
                 label={time ? formatTime(time) : 'Any time'}
                 isSelected={time === draft.time}
@@ -79,6 +80,7 @@ export function StopFields({ draft }) {
               />
             ))}
           </Row>
+          <StopWarnings warnings={draft.evaluation.warnings} />
         </Section>
       )}
     </>

@@ -1,5 +1,6 @@
+import { useOfferUndo } from '../../../hooks/useOfferUndo';
 import { useRunAction } from '../../../hooks/useRunAction';
-import { useItineraryStore, useShowToast } from '../../../hooks/useStores';
+import { useItineraryStore } from '../../../hooks/useStores';
 import { getStopName } from '../describeStop';
 
 /** Returns the stop as it stands now, so that its price and people no longer count as changed. */
@@ -11,22 +12,18 @@ export function useStopActions() {
   const saveStop = useItineraryStore((state) => state.saveStop);
   const deleteStop = useItineraryStore((state) => state.deleteStop);
   const runAction = useRunAction();
-  const showToast = useShowToast();
+  const offerUndo = useOfferUndo();
 
-  function offerUndo(message, previousStop) {
-    showToast({
-      message,
-      actionLabel: 'Undo',
-      onAction: () => runAction(() => saveStop(previousStop)),
-    });
+  function offerRestore(message, previousStop) {
+    offerUndo({ message }, () => saveStop(previousStop));
   }
 
   return {
-    offerUndo,
+    offerRestore,
     acceptChanges: (evaluation) => runAction(() => saveStop(getCurrentStop(evaluation))),
     async removeStop(evaluation) {
       if (await runAction(() => deleteStop(evaluation.stop.id))) {
-        offerUndo(`Removed ${getStopName(evaluation)}`, evaluation.stop);
+        offerRestore(`Removed ${getStopName(evaluation)}`, evaluation.stop);
       }
     },
   };

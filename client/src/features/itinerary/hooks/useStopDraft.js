@@ -1,4 +1,10 @@
-import { convertMinutesToTime, evaluateItinerary, findFailures, listStopSlots } from '@kakou/core';
+import {
+  convertMinutesToTime,
+  evaluateItinerary,
+  findFailures,
+  isPastTrip,
+  listStopSlots,
+} from '@kakou/core';
 import { useState } from 'react';
 import { useComparisons } from '../../../hooks/useComparisons';
 import { useServices } from '../../../hooks/useServices';
@@ -32,8 +38,7 @@ function listTimeChoices(slot, offering) {
     : [null, ...(slot.times ?? DAYTIME_HOURS)];
 }
 
-function getInitialChoices(savedStop, members, offeringId) {
-  if (!savedStop) return { offeringId };
+function getStopChoices(savedStop, members) {
   const excludedIds = members.map(({ id }) => id).filter((id) => !savedStop.memberIds.includes(id));
   return {
     offeringId: savedStop.offeringId,
@@ -51,7 +56,7 @@ export function useStopDraft({ place, offeringId, stopId }) {
   const { ids } = useServices();
   const catalogIndex = useCatalogIndex();
   const group = useGroupStore();
-  const stops = useItineraryStore((state) => state.stops);
+  const { stops, planningDate } = useItineraryStore();
   const trip = useTrip();
   const today = useToday();
   const comparisons = useComparisons(place.id);
@@ -59,7 +64,9 @@ export function useStopDraft({ place, offeringId, stopId }) {
 
   const [savedStop] = useState(() => stops.find((stop) => stop.id === stopId));
   const [id] = useState(() => stopId ?? ids.createUuid());
-  const [choices, setChoices] = useState(() => getInitialChoices(savedStop, members, offeringId));
+  const [choices, setChoices] = useState(() =>
+    savedStop ? getStopChoices(savedStop, members) : { offeringId, date: planningDate },
+  );
 
   const offering = chooseOffering(comparisons, choices.offeringId);
   const stopKey = { placeId: place.id, offeringId: offering?.id ?? null };
@@ -70,11 +77,11 @@ export function useStopDraft({ place, offeringId, stopId }) {
     ...groupFailures.map(({ member }) => member.id),
   ];
 
-  const slots = listStopSlots(catalogIndex, { ...stopKey, trip });
-  const slot =
-    slots.find(({ date }) => date === choices.date) ??
-    slots.find(({ date }) => date >= today) ??
-    slots[0];
+  // Days that have passed are offered only for a trip that is over, or a stop that is on one.
+  const slots = listStopSlots(catalogIndex, { ...stopKey, trip }).filter(
+    ({ date }) => date >= today || date === savedStop?.date || isPastTrip(trip, today),
+  );
+  const slot = slots.find(({ date }) => date === choices.date) ?? slots[0];
   const times = listTimeChoices(slot, offering);
   const time = times.includes(choices.time) ? choices.time : times[0];
 

@@ -22,15 +22,18 @@ function findOpeningDay(days, today) {
   );
 }
 
-export function ItineraryScreen({ route }) {
+export function ItineraryScreen({ navigation, route }) {
   const itinerary = useItinerary();
   const { days, stopCount, changedStopCount } = itinerary;
   const trip = useTrip();
   const today = useToday();
   const { shareText } = useLinks();
-  const [selectedDate, setSelectedDate] = useState(
-    () => route.params?.date ?? findOpeningDay(days, today)?.date,
-  );
+  const [openingDate] = useState(() => findOpeningDay(days, today)?.date);
+  const selectedDate = route.params?.date ?? openingDate;
+
+  function setSelectedDate(date) {
+    navigation.setParams({ date });
+  }
 
   const day = days.find(({ date }) => date === selectedDate) ?? days[0];
   const otherChangedDay = days.find((otherDay) => otherDay !== day && hasChangedStop(otherDay));

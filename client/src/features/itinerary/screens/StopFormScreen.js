@@ -41,21 +41,26 @@ function StopForm({ place, offeringId, stopId }) {
   const hasGroup = useMembers().length > 0;
   const saveStop = useItineraryStore((state) => state.saveStop);
   const showToast = useShowToast();
-  const { offerUndo } = useStopActions();
+  const { offerRestore } = useStopActions();
   const { isSaving, submitForm } = useFormScreen({ hasChanges: false });
   const draft = useStopDraft({ place, offeringId, stopId });
   const { evaluation, savedStop, date } = draft;
 
   async function handleSave() {
     const obstacle = findObstacle(evaluation, draft.groupFailures);
-    if (obstacle) return showToast({ message: obstacle, isError: true });
-    if (!(await submitForm(() => saveStop(getCurrentStop(evaluation))))) return undefined;
-    if (savedStop)
-      return offerUndo(
+    if (obstacle) showToast({ message: obstacle, isError: true });
+    else if (await submitForm(() => saveStop(getCurrentStop(evaluation)))) confirmSave();
+  }
+
+  function confirmSave() {
+    if (savedStop) {
+      offerRestore(
         date === savedStop.date ? 'Stop updated' : `Moved to ${formatShortDate(date)}`,
         savedStop,
       );
-    return showToast({
+      return;
+    }
+    showToast({
       message: `Added to ${formatShortDate(date)}`,
       actionLabel: 'View',
       onAction: () => navigation.navigate('Itinerary', { date }),

@@ -1,7 +1,8 @@
-import { isFreeActivity, isRunningOn, listDays } from '@kakou/core';
+import { findFailures, isFreeActivity, isRunningOn, listDays } from '@kakou/core';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ThemedText } from '../../../components/ThemedText';
+import { useParticipants } from '../../../hooks/useParticipants';
 import { useCatalogIndex, useTrip } from '../../../hooks/useStores';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { RADII, SPACING } from '../../../styles/tokens';
@@ -17,7 +18,8 @@ function describeDurations(offerings) {
   const longest = formatDuration(Math.max(...durations));
   if (shortest === longest) return shortest;
   const [shortestValue, ...shortestUnit] = shortest.split(' ');
-  const hasSameUnit = longest.split(' ').slice(1).join() === shortestUnit.join();
+  const hasSameUnit =
+    shortestUnit.length === 1 && longest.split(' ').slice(1).join() === shortestUnit[0];
   return `${hasSameUnit ? shortestValue : shortest}–${longest}`;
 }
 
@@ -28,7 +30,12 @@ function describeEntry(place, options) {
   return place.hasEntryFee ? 'Entry fee' : 'Not listed';
 }
 
-function describeTripDays(options, trip) {
+/** Counts the days of the options that fit `members`, or of all options if none does. */
+function describeTripDays(allOptions, { members, trip }) {
+  const fittingOptions = allOptions.filter(
+    ({ limits }) => findFailures(limits, members).length === 0,
+  );
+  const options = fittingOptions.length > 0 ? fittingOptions : allOptions;
   const days = listDays(trip);
   const runningDays = days.filter((day) => options.some((option) => isRunningOn(option, day)));
   return `${runningDays.length} of ${days.length}`;
@@ -37,6 +44,7 @@ function describeTripDays(options, trip) {
 export function PlaceFacts({ place }) {
   const styles = useStyles();
   const catalogIndex = useCatalogIndex();
+  const members = useParticipants();
   const trip = useTrip();
   const options = catalogIndex.getOptions(place.id);
   const hasSchedule = Boolean(options[0].offering) || options[0].closures.length > 0;
@@ -51,7 +59,11 @@ export function PlaceFacts({ place }) {
     {
       icon: 'calendar-outline',
       label: 'Trip days',
-      value: trip && place.kind === 'activity' && hasSchedule && describeTripDays(options, trip),
+      value:
+        trip &&
+        place.kind === 'activity' &&
+        hasSchedule &&
+        describeTripDays(options, { members, trip }),
     },
     { icon: 'cellular-outline', label: 'Cell signal', value: place.phoneLess ? 'None' : 'Likely' },
     { icon: 'car-outline', label: 'Road', value: ROAD_TYPE_NAMES[place.roadType] },

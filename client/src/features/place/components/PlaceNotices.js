@@ -29,7 +29,14 @@ export function PlaceNotices({ place }) {
     days: useVisitDays(),
   });
   const hazards = inSeason.filter(({ kind }) => kind === 'hazard');
-  const advisories = new Set([...hazards, ...inSeason, ...catalogIndex.getAdvisories(place.id)]);
+  const reservations = inSeason.filter(({ kind }) => kind === 'reservation');
+  // A set keeps the first position of each, so the most urgent come first.
+  const advisories = new Set([
+    ...hazards,
+    ...reservations,
+    ...inSeason,
+    ...catalogIndex.getAdvisories(place.id),
+  ]);
   const closures = catalogIndex.getClosures(place.id).filter(({ to }) => !to || to >= today);
 
   return (

@@ -7,6 +7,9 @@ import { useCatalogIndex, useTrip, useUnitSystem } from '../../../hooks/useStore
 import { describeFailure } from '../../../utils/describeFailure';
 import { formatTripDates } from '../../../utils/formatDates';
 import { joinWithAnd } from '../../../utils/formatText';
+import { selectMainFailures } from '../../../utils/selectMainFailures';
+
+const MAX_LINE_COUNT = 6;
 
 /** Returns each failure once, naming the operators unless it applies to all of them. */
 function listFailureLines(evaluations, unitSystem) {
@@ -28,6 +31,19 @@ function listFailureLines(evaluations, unitSystem) {
   );
 }
 
+/** Past MAX_LINE_COUNT, operators' lines repeat each other, so only the closest one's are listed. */
+function summarizeFailures(evaluations, closest, unitSystem) {
+  const lines = listFailureLines(evaluations, unitSystem);
+  if (lines.length <= MAX_LINE_COUNT || evaluations.length === 1) return lines;
+  const compareLine = 'Compare prices to see who can go with each operator.';
+  if (closest.failures.length === 0) return [compareLine];
+  return [
+    `${closest.option.offering.providerName} comes closest.`,
+    ...selectMainFailures(closest.failures).map((failure) => describeFailure(failure, unitSystem)),
+    compareLine,
+  ];
+}
+
 function describePartialFit(evaluations, fittingCount) {
   const providerCount = new Set(evaluations.map(({ option }) => option.offering.providerName)).size;
   const noun = providerCount === evaluations.length ? 'operators' : 'tours';
@@ -40,7 +56,8 @@ function GroupNotice({ evaluations, hasHazard }) {
 
   if (fittingCount < evaluations.length) {
     const [closest] = [...evaluations].sort(
-      (first, second) => first.failures.length - second.failures.length,
+      (first, second) =>
+        selectMainFailures(first.failures).length - selectMainFailures(second.failures).length,
     );
     return (
       <Notice
@@ -49,7 +66,7 @@ function GroupNotice({ evaluations, hasHazard }) {
         title={
           fittingCount > 0 ? describePartialFit(evaluations, fittingCount) : 'Not everyone can go'
         }
-        lines={listFailureLines(evaluations, unitSystem)}
+        lines={summarizeFailures(evaluations, closest, unitSystem)}
       >
         <MeasurementLinks failures={closest.failures} />
       </Notice>

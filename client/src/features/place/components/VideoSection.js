@@ -25,6 +25,7 @@ export function VideoSection({ place }) {
 
   // A screen under another stays mounted, and its player would keep playing.
   useFocusEffect(useCallback(() => () => setPlayingVideo(null), []));
+  if (playingVideo && !isConnected) setPlayingVideo(null);
   if (videos.length === 0) return null;
 
   function handlePlay(video) {
@@ -50,7 +51,7 @@ export function VideoSection({ place }) {
     <Section title="Videos">
       <View style={styles.list}>
         {videos.map((video, videoIndex) =>
-          video === playingVideo && isConnected ? (
+          video === playingVideo ? (
             <View key={videoIndex} style={styles.playing}>
               <View style={styles.player}>
                 <VideoPlayer video={video} onError={handleError} />

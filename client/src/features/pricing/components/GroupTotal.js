@@ -14,12 +14,12 @@ function describeDiscount({ coupon, fares, saving }, trip) {
   ]);
 }
 
-function describeCharges({ bookingFee, taxPercent }) {
+function describeCharges({ bookingFee, taxPercent }, hasTotal) {
   const charges = [
     Number(bookingFee) > 0 && `${formatPrice(bookingFee)} booking fee`,
     Number(taxPercent) > 0 && `${Number(taxPercent)}% tax`,
   ].filter(Boolean);
-  return charges.length > 0 && `Plus ${charges.join(' and ')}`;
+  return charges.length > 0 && `${hasTotal ? 'Includes' : 'Plus'} ${charges.join(' and ')}`;
 }
 
 /** The total for the participants, and each step that leads to it. */
@@ -29,9 +29,10 @@ export function GroupTotal({ offering, quote }) {
   const lines = [
     quote?.fareLines.map(({ count, price }) => `${count} × ${formatFare(price)}`).join(' + '),
     quote?.coupon && describeDiscount(quote, trip),
-    describeCharges(offering),
+    describeCharges(offering, Boolean(quote)),
   ].filter(Boolean);
 
+  if (lines.length === 0) return null;
   return (
     <View style={styles.total}>
       {quote && (

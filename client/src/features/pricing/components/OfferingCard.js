@@ -1,3 +1,4 @@
+import { isMeasurementNeeded } from '@kakou/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
@@ -42,7 +43,7 @@ export function OfferingCard({ comparison }) {
           <MeasurementLinks failures={failures} />
         </View>
       )}
-      <GroupTotal offering={offering} quote={failures.length === 0 ? quote : null} />
+      <GroupTotal offering={offering} quote={failures.every(isMeasurementNeeded) ? quote : null} />
       <Row isSpread>
         <TextButton
           label="Add to trip"

@@ -1,4 +1,5 @@
 import { isAdult } from '@kakou/core';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { MessageView } from '../../../components/MessageView';
 import { Notice } from '../../../components/Notice';
@@ -26,14 +27,14 @@ function describeAges(members) {
     .join(', ');
 }
 
-export function PriceCompareScreen({ navigation, route }) {
+export function PriceCompareScreen({ route }) {
   return (
     <PlaceGate placeId={route.params.placeId}>
       {(place) => (
         <StackScreen title="Compare prices" subtitle={place.name}>
           <OfflineBanner />
           <ScrollBody>
-            <Comparison place={place} onAddGroup={() => navigation.navigate('MemberForm')} />
+            <Comparison place={place} />
           </ScrollBody>
         </StackScreen>
       )}
@@ -41,7 +42,8 @@ export function PriceCompareScreen({ navigation, route }) {
   );
 }
 
-function Comparison({ place, onAddGroup }) {
+function Comparison({ place }) {
+  const navigation = useNavigation();
   const comparisons = useComparisons(place.id);
   const participants = useParticipants();
   const days = useVisitDays();
@@ -52,6 +54,8 @@ function Comparison({ place, onAddGroup }) {
         scene="pier"
         title="No prices listed"
         text="No operator offers this at the moment."
+        actionLabel="Go back"
+        onAction={() => navigation.goBack()}
       />
     );
   }
@@ -63,7 +67,7 @@ function Comparison({ place, onAddGroup }) {
           icon="people"
           title="See what your whole group would pay"
           actionLabel="Add a person"
-          onAction={onAddGroup}
+          onAction={() => navigation.navigate('MemberForm')}
         />
       )}
       <ParticipantPicker />

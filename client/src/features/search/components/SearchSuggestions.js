@@ -2,46 +2,82 @@ import { searchCatalog } from '@kakou/core';
 import { useMemo } from 'react';
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Row';
+import { SceneImage } from '../../../components/SceneImage';
 import { Section } from '../../../components/Section';
+import { ThemedText } from '../../../components/ThemedText';
+import { Touchable } from '../../../components/Touchable';
 import { useCatalogIndex } from '../../../hooks/useStores';
+import { createStylesHook } from '../../../hooks/useTheme';
+import { RADII, SPACING } from '../../../styles/tokens';
 
-const SUGGESTION_GROUPS = [
-  {
-    title: 'Things to do',
-    icon: 'compass-outline',
-    queries: ['Beach', 'Snorkel', 'Falls', 'Lookout', 'Helicopter', 'Lūʻau', 'Garden'],
-  },
-  {
-    title: 'Something to eat',
-    icon: 'restaurant-outline',
-    queries: ['Shave ice', 'Poke', 'Hawaiian', 'Coffee'],
-  },
-  {
-    title: 'Around the island',
-    icon: 'location-outline',
-    queries: ['Hanalei', 'Poʻipū', 'Kōkeʻe', 'Wailua', 'Nā Pali'],
-  },
-];
+const SCENES_BY_QUERY = {
+  Beach: 'beach',
+  Snorkel: 'reef',
+  Falls: 'waterfall',
+  Lookout: 'canyon',
+  Helicopter: 'helicopter',
+  Lūʻau: 'luau',
+  'Shave ice': 'shave-ice',
+  Poke: 'poke-bowl',
+  Coffee: 'coffee',
+};
+const AREA_QUERIES = ['Hanalei', 'Poʻipū', 'Kōkeʻe', 'Wailua', 'Nā Pali', 'Waimea'];
 
 /** Offers only the suggestions that the current catalog has results for. */
 export function SearchSuggestions({ onSelect }) {
+  const styles = useStyles();
   const catalogIndex = useCatalogIndex();
-  const groups = useMemo(
+  const [topics, areas] = useMemo(
     () =>
-      SUGGESTION_GROUPS.map((group) => ({
-        ...group,
-        queries: group.queries.filter((query) => searchCatalog(catalogIndex, query).length > 0),
-      })).filter(({ queries }) => queries.length > 0),
+      [Object.keys(SCENES_BY_QUERY), AREA_QUERIES].map((queries) =>
+        queries.filter((query) => searchCatalog(catalogIndex, query).length > 0),
+      ),
     [catalogIndex],
   );
 
-  return groups.map(({ title, icon, queries }) => (
-    <Section key={title} title={title}>
-      <Row>
-        {queries.map((query) => (
-          <Chip key={query} icon={icon} label={query} onPress={() => onSelect(query)} />
-        ))}
-      </Row>
-    </Section>
-  ));
+  return (
+    <>
+      {topics.length > 0 && (
+        <Section title="Ideas to try">
+          <Row>
+            {topics.map((query) => (
+              <Touchable key={query} onPress={() => onSelect(query)} style={styles.tile}>
+                <SceneImage scene={SCENES_BY_QUERY[query]} style={styles.picture} />
+                <ThemedText variant="secondary" weight="semibold" style={styles.label}>
+                  {query}
+                </ThemedText>
+              </Touchable>
+            ))}
+          </Row>
+        </Section>
+      )}
+      {areas.length > 0 && (
+        <Section title="Around the island">
+          <Row>
+            {areas.map((query) => (
+              <Chip
+                key={query}
+                isInGrid
+                icon="location-outline"
+                label={query}
+                onPress={() => onSelect(query)}
+              />
+            ))}
+          </Row>
+        </Section>
+      )}
+    </>
+  );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    borderRadius: RADII.control,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  picture: { height: 80 },
+  label: { padding: SPACING.sm, textAlign: 'center' },
+}));
