@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPhoto, buildPlace } from '../../test/builders';
 import { launchApp, openTab, pressButton, runAndFlush } from './support/launchApp';
-import { listTexts } from './support/planning';
+import { listTexts } from './support/itinerarySteps';
 
 const ROW_NAME_PATTERN = /^Activity \d{3}$/;
 // support/setup.js measures 120-point rows in an 844-point viewport: 8 rows, plus a draw buffer.

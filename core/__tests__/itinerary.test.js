@@ -94,9 +94,9 @@ describe('the cost of a stop', () => {
     (source, expiresOn, today, expected) => {
       const coupons = [buildCoupon({ source, expiresOn, percentOff: '10' })];
 
-      const stops = [buildStop({ plannedTotal: null })];
+      const stop = buildStop({ plannedTotal: null });
 
-      expect(evaluateOneStop({ catalog: { coupons }, stops, today }).cost).toBe(expected);
+      expect(evaluateOneStop({ catalog: { coupons }, stop, today }).cost).toBe(expected);
     },
   );
 });

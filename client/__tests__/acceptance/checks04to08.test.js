@@ -14,7 +14,7 @@ import {
   openPriceCompare,
   pickTripDates,
   runFamilySearch,
-} from '../support/planningSteps';
+} from '../support/familySteps';
 
 // Each check restricts Reef Cruise. The beach has no rules, so it shows that the list is rendered.
 const PLACES = [buildPlace(), buildPlace({ id: 'beach', name: 'Calm Beach', category: 'beaches' })];

@@ -8,7 +8,7 @@ import {
   buildTrip,
 } from '../../../test/builders';
 import { launchApp, openTab, pressButton, renderApp, restartApp } from '../support/launchApp';
-import { openActivity, pickTripDates } from '../support/planningSteps';
+import { openActivity, pickTripDates } from '../support/familySteps';
 
 async function reopenInAirplaneMode() {
   const services = await launchApp({

@@ -11,7 +11,7 @@ import {
   buildTrip,
 } from '../../../test/builders';
 import { launchApp, openTab, pressButton, pressControl, restartApp } from '../support/launchApp';
-import { GROUP_FILTER_LABEL, setSwitch } from '../support/planningSteps';
+import { GROUP_FILTER_LABEL, setSwitch } from '../support/familySteps';
 
 const CHILD = buildMember({ nickname: 'Kai', ageYears: 5 });
 const BEACH = buildPlace({ id: 'beach', name: 'Calm Beach', category: 'beaches' });

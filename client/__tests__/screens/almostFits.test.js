@@ -7,7 +7,7 @@ import {
   buildTrip,
 } from '../../../test/builders';
 import { launchApp, pressButton } from '../support/launchApp';
-import { BEACH, KAI, LANI, listTexts, NOA } from '../support/planning';
+import { BEACH, KAI, LANI, listTexts, NOA } from '../support/itinerarySteps';
 
 const LEO = buildMember({ id: 'leo', nickname: 'Leo', ageYears: 15, heightCm: null });
 

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildAdvisory, buildCoupon, buildPlace, buildTrip } from '../../../test/builders';
-import { advanceMinutes, listShownNames } from '../support/guideHelpers';
+import { advanceMinutes, listShownNames } from '../support/guideSteps';
 import { launchApp, openTab, pressButton, runAndFlush } from '../support/launchApp';
 
 // The default clock reads January 10, 2030, at noon in Hawaii.

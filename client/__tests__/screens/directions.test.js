@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAdvisory, buildPlace } from '../../../test/builders';
-import { openPlace, setConnected } from '../support/guideHelpers';
+import { openPlace, setConnected } from '../support/guideSteps';
 import { launchApp, pressButton, runAndFlush } from '../support/launchApp';
 
 const COORDINATES = { lat: 22.07951, lng: -159.76482 };

@@ -15,7 +15,7 @@ import {
   SAVE_FAILED_PATTERN,
   scopeToAncestor,
   setVisitorDiskFull,
-} from '../support/planningSteps';
+} from '../support/familySteps';
 
 const ADULT = buildMember();
 const CHILD = buildMember({ id: 'member-2', nickname: 'Kai', ageYears: 5 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildClosure, buildFoodPlace, buildOpeningHours } from '../../../test/builders';
-import { advanceMinutes, listShownNames, openPlace } from '../support/guideHelpers';
+import { advanceMinutes, listShownNames, openPlace } from '../support/guideSteps';
 import { launchApp, openTab, pressButton, pressControl, runAndFlush } from '../support/launchApp';
 
 // The default clock reads Thursday, January 10, 2030, at noon in Hawaii.

@@ -16,7 +16,7 @@ import {
   NOA,
   openItinerary,
   updateCatalog,
-} from '../support/planning';
+} from '../support/itinerarySteps';
 
 const CATALOG = {
   places: [buildPlace(), BEACH],

@@ -11,7 +11,15 @@ import {
   buildTrip,
 } from '../../../test/builders';
 import { launchApp, openTab, pressButton, pressControl } from '../support/launchApp';
-import { BEACH, buildVisit, KAI, LANI, listTexts, NOA, openItinerary } from '../support/planning';
+import {
+  BEACH,
+  buildVisit,
+  KAI,
+  LANI,
+  listTexts,
+  NOA,
+  openItinerary,
+} from '../support/itinerarySteps';
 
 const DINER = buildFoodPlace({ id: 'diner' });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildOffering, buildStop, buildTrip } from '../../../test/builders';
 import { VISITOR_DATABASE_FILE } from '../../src/storage/visitorDatabase';
 import { launchApp, pressButton, pressControl, restartApp } from '../support/launchApp';
-import { LANI, NOA, openItinerary, toggleMember } from '../support/planning';
+import { LANI, NOA, openItinerary, toggleMember } from '../support/itinerarySteps';
 
 async function openPlan() {
   const services = await launchApp({

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { buildPhoto, buildVideo } from '../../../test/builders';
-import { openPlace, setConnected } from '../support/guideHelpers';
+import { openPlace, setConnected } from '../support/guideSteps';
 import { launchApp, pressButton, runAndFlush } from '../support/launchApp';
 
 async function openReefCruise(catalog) {

@@ -7,7 +7,7 @@ import {
   scopeToField,
   setSwitch,
   setVisitorDiskFull,
-} from '../support/planningSteps';
+} from '../support/familySteps';
 
 const METRIC = 'cm and kg';
 const IMPERIAL = 'ft/in and lb';

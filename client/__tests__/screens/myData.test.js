@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFavorite, buildMember, buildStop, buildTrip } from '../../../test/builders';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { VISITOR_DATABASE_FILE } from '../../src/storage/visitorDatabase';
-import { createLoadedServices, openPlace, setConnected } from '../support/guideHelpers';
+import { openPlace, setConnected } from '../support/guideSteps';
 import {
   launchApp,
   openTab,
@@ -224,7 +225,7 @@ describe('the error boundary', () => {
   });
 
   test('recovers from a full disk on the first launch', async () => {
-    const services = await createLoadedServices();
+    const services = createFakeServices();
     services.database.setDiskFull(VISITOR_DATABASE_FILE);
     await renderApp(services);
     expect(services.splashScreen.hide).toHaveBeenCalled();

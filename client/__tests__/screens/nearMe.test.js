@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildFoodPlace, buildPlace } from '../../../test/builders';
-import { listShownNames } from '../support/guideHelpers';
+import { listShownNames } from '../support/guideSteps';
 import { launchApp, openTab, pressButton, pressControl, runAndFlush } from '../support/launchApp';
 
 // All on one meridian, where a degree of latitude is 69.1 miles.

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildCoupon,
   buildFavorite,
@@ -8,12 +8,8 @@ import {
   buildRanking,
   buildVideo,
 } from '../../../test/builders';
-import {
-  createLoadedServices,
-  openPlace,
-  publishUpdate,
-  setConnected,
-} from '../support/guideHelpers';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { openPlace, publishUpdate, setConnected } from '../support/guideSteps';
 import {
   launchApp,
   openTab,
@@ -60,7 +56,7 @@ describe('a launch without a connection', () => {
 
   test('searches under the banner', async () => {
     await pressButton('Search the guide');
-    await pressButton('Hawaiian');
+    await runAndFlush(() => fireEvent.changeText(screen.getByRole('searchbox'), 'hawaiian'));
 
     expect(screen.getByText('Corner Diner')).toBeOnTheScreen();
     expect(screen.getByText(BANNER)).toBeOnTheScreen();
@@ -178,7 +174,7 @@ describe('a first launch without a connection', () => {
   let services;
 
   beforeEach(async () => {
-    services = await createLoadedServices();
+    services = createFakeServices();
     services.connectivity.setConnected(false);
     await renderApp(services);
     await pressButton('Start exploring');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildOffering, buildPlace, buildRestriction } from '../../../test/builders';
 import { launchApp, openTab, pressButton } from '../support/launchApp';
-import { BEACH, KAI, LANI, NOA, toggleMember } from '../support/planning';
+import { BEACH, KAI, LANI, NOA, toggleMember } from '../support/itinerarySteps';
 
 describe('on Family Search results', () => {
   async function openResults(members = [NOA, LANI, KAI]) {

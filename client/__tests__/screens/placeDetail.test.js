@@ -11,7 +11,7 @@ import {
   buildTrip,
 } from '../../../test/builders';
 import { launchApp, openTab, pressButton, pressControl, runAndFlush } from '../support/launchApp';
-import { openActivity } from '../support/planningSteps';
+import { openActivity } from '../support/familySteps';
 
 const SECOND_OFFERING = buildOffering({ id: 'offering-2', providerName: 'Trade Wind Tours' });
 

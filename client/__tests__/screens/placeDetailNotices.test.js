@@ -9,7 +9,7 @@ import {
   buildTrip,
 } from '../../../test/builders';
 import { launchApp, pressButton } from '../support/launchApp';
-import { fillFields, openActivity } from '../support/planningSteps';
+import { fillFields, openActivity } from '../support/familySteps';
 
 const CHILD = buildMember({ id: 'member-2', nickname: 'Kai', ageYears: 5 });
 const SECOND_OFFERING = buildOffering({ id: 'offering-2', providerName: 'Trade Wind Tours' });

@@ -9,7 +9,7 @@ import {
   buildTrip,
 } from '../../../test/builders';
 import { launchApp, pressButton, runAndFlush } from '../support/launchApp';
-import { fillFields, openPriceCompare, scopeToAncestor } from '../support/planningSteps';
+import { fillFields, openPriceCompare, scopeToAncestor } from '../support/familySteps';
 
 const BEST_LABEL = 'Best for your group';
 const SECOND_OFFERING = buildOffering({

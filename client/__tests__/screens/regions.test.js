@@ -14,7 +14,7 @@ import {
   restartApp,
   runAndFlush,
 } from '../support/launchApp';
-import { KAI, listTexts, NOA } from '../support/planning';
+import { KAI, listTexts, NOA } from '../support/itinerarySteps';
 
 const catalog = {
   places: [

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFavorite, buildPlace } from '../../../test/builders';
 import { VISITOR_DATABASE_FILE } from '../../src/storage/visitorDatabase';
-import { advanceMinutes, listShownNames, openPlace, publishUpdate } from '../support/guideHelpers';
+import { advanceMinutes, listShownNames, openPlace, publishUpdate } from '../support/guideSteps';
 import { launchApp, openTab, pressButton, restartApp, runAndFlush } from '../support/launchApp';
 
 const EMPTY_TITLE = 'Nothing saved yet';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFavorite } from '../../../test/builders';
 import { VISITOR_DATABASE_FILE } from '../../src/storage/visitorDatabase';
-import { openPlace } from '../support/guideHelpers';
+import { openPlace } from '../support/guideSteps';
 import { launchApp, openTab, pressButton, restartApp, runAndFlush } from '../support/launchApp';
 
 async function openNote(note = '') {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFoodPlace, buildOffering, buildPlace } from '../../../test/builders';
-import { listShownNames } from '../support/guideHelpers';
+import { listShownNames } from '../support/guideSteps';
 import { launchApp, pressButton, runAndFlush } from '../support/launchApp';
 
 const places = [

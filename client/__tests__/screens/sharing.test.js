@@ -8,7 +8,7 @@ import {
   buildTrip,
 } from '../../../test/builders';
 import { launchApp, openTab, pressButton, pressControl } from '../support/launchApp';
-import { BEACH, buildVisit, KAI, LANI, NOA, openItinerary } from '../support/planning';
+import { BEACH, buildVisit, KAI, LANI, NOA, openItinerary } from '../support/itinerarySteps';
 
 const members = [
   { ...NOA, ageYears: 73, heightCm: 183, weightKg: 118, mobility: 'wheelchair' },
@@ -63,6 +63,7 @@ test('shares the stops of the selected day in time order, with map links', async
   expect(getSharedText(services).split(/\n+/)).toEqual([
     'Kauaʻi · Saturday, June 1',
     '9:00 am – 11:00 am · Reef Cruise · Leeward Sails',
+    'This stop has changed. Check it before you go.',
     'https://www.google.com/maps/search/?api=1&query=21.9,-159.47',
     'Any time · Shell Beach',
     'https://www.google.com/maps/search/?api=1&query=22.2,-159.5',

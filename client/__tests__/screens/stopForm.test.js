@@ -17,7 +17,7 @@ import {
   restartApp,
   runAndFlush,
 } from '../support/launchApp';
-import { KAI, LANI, listTexts, NOA, openItinerary, toggleMember } from '../support/planning';
+import { KAI, LANI, listTexts, NOA, openItinerary, toggleMember } from '../support/itinerarySteps';
 
 const DAY_PATTERN = /^\w{3}, Jun \d$/;
 const TIME_PATTERN = /^(Any time|\d+:\d\d [ap]m)$/;

@@ -7,7 +7,7 @@ import {
   SAVE_FAILED_PATTERN,
   scopeToField,
   setVisitorDiskFull,
-} from '../support/planningSteps';
+} from '../support/familySteps';
 
 async function openEmptyTripDates(options) {
   const services = await launchApp(options);

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { advanceMinutes, createLoadedServices } from '../support/guideHelpers';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { advanceMinutes } from '../support/guideSteps';
 import { launchApp, pressButton, renderApp, restartApp, runAndFlush } from '../support/launchApp';
 
 const BUY_BUTTON = /^Buy 30-day pass/;
 const TRIAL_ENDED = 'Your free trial has ended';
 
 async function launchAfterTrial() {
-  const services = await createLoadedServices();
+  const services = createFakeServices();
   await renderApp(services);
   services.clock.advanceHours(25);
   await restartApp(services);
@@ -19,7 +20,7 @@ function expectHome() {
 
 describe('the first launch', () => {
   test("states the trial's length, the price and that the pass does not renew", async () => {
-    await renderApp(await createLoadedServices());
+    await renderApp(createFakeServices());
 
     expect(screen.getByText('24 h left')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Buy 30-day pass · $4.99' })).toBeEnabled();
@@ -27,7 +28,7 @@ describe('the first launch', () => {
   });
 
   test('opens Home after a purchase', async () => {
-    await renderApp(await createLoadedServices());
+    await renderApp(createFakeServices());
 
     await pressButton(BUY_BUTTON);
 
@@ -84,7 +85,7 @@ describe('Welcome, opened from Home', () => {
 
 describe('the price', () => {
   async function launchWithProductStatus(status) {
-    const services = await createLoadedServices();
+    const services = createFakeServices();
     services.billing.setProductStatus(status);
     await renderApp(services);
     return services;

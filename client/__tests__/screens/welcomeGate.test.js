@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFavorite, buildMember, buildTrip } from '../../../test/builders';
-import { advanceMinutes, openPlace, setConnected } from '../support/guideHelpers';
+import { advanceMinutes, openPlace, setConnected } from '../support/guideSteps';
 import { launchApp, openTab, pressButton, restartApp, runAndFlush } from '../support/launchApp';
 
 const BUY_BUTTON = /^Buy 30-day pass/;

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DatePicker } from '../../src/services/DatePicker';
 
@@ -14,7 +14,9 @@ const isAndroid = Platform.OS === 'android';
 function renderPicker() {
   const handlers = { onChange: jest.fn(), onDismiss: jest.fn() };
   render(<DatePicker date="2027-12-27" label="Arrival" {...handlers} />);
-  const picker = isAndroid ? DateTimePickerAndroid.open.mock.lastCall[0] : screen.root.props;
+  const picker = isAndroid
+    ? DateTimePickerAndroid.open.mock.lastCall[0]
+    : screen.root.findByType('DateTimePicker').props;
   return { ...handlers, picker };
 }
 
@@ -24,6 +26,14 @@ function defineCalendarTests() {
       display: 'inline',
       accessibilityLabel: 'Arrival',
     });
+  });
+
+  test('accepts the preselected day on Done', () => {
+    const { onChange } = renderPicker();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(onChange).toHaveBeenCalledWith('2027-12-27');
   });
 
   test('stays open after a tap', () => {

@@ -25,7 +25,7 @@ export function SwitchRow({ icon, title, subtitle, value, onChange }) {
         </View>
       </Pressable>
       <Switch
-        aria-label={title}
+        accessibilityLabel={title}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.inputBorder, true: colors.switchOn }}

@@ -1,15 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { buildCatalog } from '../../../test/builders';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { flushUpdates, openTab, pressButton, runAndFlush } from './launchApp';
 
-/** Returns fake services once sql.js has compiled, which takes real time, not fake timers. */
-export async function createLoadedServices() {
-  const services = createFakeServices();
-  await services.database.openDatabase('unused.db');
-  return services;
-}
+import { flushUpdates, openTab, pressButton, runAndFlush } from './launchApp';
 
 /** Advances the app's clock and Jest's timers together, as when the app stays open. */
 export async function advanceMinutes(services, minuteCount) {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildCatalog, buildMember, buildPlace, buildStop } from '../../../test/builders';
+import { buildMember, buildPlace, buildStop } from '../../../test/builders';
+import { publishUpdate } from './guideSteps';
 import { pressButton, pressControl, restartApp } from './launchApp';
 
 export const NOA = buildMember();
@@ -30,8 +31,7 @@ export function buildVisit(place, overrides) {
 
 /** Publishes version 2 with `overrides` for buildCatalog, and restarts the app to download it. */
 export async function updateCatalog(services, overrides) {
-  const meta = { version: 2, publishedAt: '2030-01-10T20:00:00.000Z' };
-  services.catalogApi.publishCatalog(buildCatalog({ meta, ...overrides }));
+  publishUpdate(services, overrides);
   await restartApp(services);
 }
 
