@@ -49,6 +49,7 @@ export const PlaceRow = memo(function PlaceRow({
       <Touchable
         onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
         style={styles.row}
+        pressedStyle={styles.pressedRow}
         {...touchableProps}
       >
         <View>
@@ -92,6 +93,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   row: { flexDirection: 'row', gap: SPACING.md },
+  pressedRow: { borderRadius: RADII.control, backgroundColor: colors.subtle },
   image: { width: 104, minHeight: 104, flexGrow: 1, maxHeight: 156, borderRadius: RADII.control },
   savedMark: {
     position: 'absolute',

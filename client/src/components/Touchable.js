@@ -2,7 +2,13 @@ import { Pressable, StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE } from '../styles/tokens';
 
 /** The base of every control: a role, a 44-point target, and pressed and disabled looks. */
-export function Touchable({ role = 'button', disabled = false, style, ...pressableProps }) {
+export function Touchable({
+  role = 'button',
+  disabled = false,
+  style,
+  pressedStyle = styles.pressed,
+  ...pressableProps
+}) {
   return (
     <Pressable
       role={role}
@@ -10,7 +16,7 @@ export function Touchable({ role = 'button', disabled = false, style, ...pressab
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && pressedStyle,
         disabled && styles.disabled,
       ]}
       {...pressableProps}
