@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import ExcelJS from 'exceljs';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import {
   createTemporaryDirectory,
   removeTemporaryDirectories,
@@ -23,13 +24,14 @@ function addSheet(workbook, sheetName, overrides) {
   return worksheet;
 }
 
-async function readWorkbook(fillWorkbook) {
+async function readWorkbook(fillWorkbook, editXml = (xml) => xml) {
   const workbook = new ExcelJS.Workbook();
   addSheet(workbook, 'places');
   fillWorkbook(workbook);
-  const path = join(await createTemporaryDirectory(), 'catalog.xlsx');
-  await workbook.xlsx.writeFile(path);
-  return readCatalogSheets(path);
+  const files = unzipSync(await workbook.xlsx.writeBuffer());
+  for (const name of Object.keys(files)) files[name] = strToU8(editXml(strFromU8(files[name])));
+  const directory = await createTemporaryDirectory({ 'catalog.xlsx': zipSync(files) });
+  return readCatalogSheets(join(directory, 'catalog.xlsx'));
 }
 
 async function readWorkbookCell(columnPath, value, numberFormat) {
@@ -83,6 +85,18 @@ test.each([
   expect(await collectIssues(readWorkbookCell(columnPath, value, numberFormat))).toMatchObject([
     { sheet, row: 2, column, message: expect.stringContaining(expectedCause) },
   ]);
+});
+
+test.each(['1', 'true'])('reads a date of a workbook with date1904="%s"', async (flag) => {
+  const catalog = await readWorkbook(
+    (workbook) => {
+      workbook.properties.date1904 = true;
+      addSheet(workbook, 'closures', { from: JUNE_FIRST });
+    },
+    (xml) => xml.replace('date1904="1"', `date1904="${flag}"`),
+  );
+
+  expect(catalog.closures[0].from).toBe('2027-06-01');
 });
 
 test('reads the header below a merged title', async () => {

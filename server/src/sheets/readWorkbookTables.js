@@ -4,6 +4,7 @@ import { unzipSync } from 'fflate';
 import { convertWorkbookCell } from './convertWorkbookCell.js';
 import { SheetError } from './errors.js';
 import { formatMegabytes, MAX_EXPANDED_WORKBOOK_BYTES } from './limits.js';
+import { normalizeWorkbook } from './normalizeWorkbook.js';
 import { readLimitedFile } from './readLimitedFile.js';
 
 // ExcelJS expands a rule that covers a whole column into a million entries.
@@ -15,7 +16,7 @@ export async function readWorkbookTables(path) {
   const workbook = new ExcelJS.Workbook();
   try {
     assertExpandedSize(bytes);
-    await workbook.xlsx.load(bytes, { ignoreNodes: IGNORED_NODES });
+    await workbook.xlsx.load(normalizeWorkbook(bytes), { ignoreNodes: IGNORED_NODES });
   } catch (error) {
     const message = `Cannot read the .xlsx workbook: ${error.message}`;
     throw new SheetError([{ sheet: basename(path), message }]);
