@@ -56,6 +56,9 @@ test.each([
   ['offerings.adultPrice', 59.5, '_("$"* #,##0.00_);_("$"* \\(#,##0.00\\)', '59.50'],
   ['offerings.adultPrice', { formula: '0.1+0.2', result: 0.1 + 0.2 }, 'General', '0.30'],
   ['offerings.childPrice', { formula: 'A1*0', result: 0 }, 'General', '0.00'],
+  ['offerings.childPrice', { formula: 'IF(A1=0,0,"")', result: '' }, '0.00', null],
+  ['closures.to', { formula: 'IF(A1=0,B1,"")', result: '' }, 'm/d/yyyy', null],
+  ['closures.to', { formula: 'A1&"-01"', result: '2027-06-01' }, 'm/d/yyyy', '2027-06-01'],
   ['restrictions.maxWeightKg', 275, '0" lb"', 124.74],
   ['restrictions.maxWeightKg', 124.738, 'General', 124.74],
   ['restrictions.noPregnancy', true, 'General', true],
@@ -97,6 +100,19 @@ test.each(['1', 'true'])('reads a date of a workbook with date1904="%s"', async 
   );
 
   expect(catalog.closures[0].from).toBe('2027-06-01');
+});
+
+test('reads the results of a formula that is filled down', async () => {
+  const catalog = await readWorkbook((workbook) => {
+    const worksheet = addSheet(workbook, 'restrictions', { minAge: null });
+    worksheet.addRows([
+      ['reef', 'any'],
+      ['reef', 'any'],
+    ]);
+    worksheet.fillFormula('C2:C4', 'IF(B2="","",7)', ['', 7, '']);
+  });
+
+  expect(catalog.restrictions.map((row) => row.minAge)).toEqual([null, 7, null]);
 });
 
 test('reads the header below a merged title', async () => {

@@ -1,4 +1,5 @@
 import Decimal from 'decimal.js';
+import ExcelJS from 'exceljs';
 
 const SPREADSHEET_PRECISION = 15;
 const LAST_EPOCH_YEAR = 1904;
@@ -16,12 +17,13 @@ export function convertWorkbookCell(cell) {
     return { type: 'text', text: '', error: 'The cell is merged across columns. Unmerge it' };
   }
 
-  const { value, formula, result, numFmt } = cell.master;
-  if (formula && result === undefined) {
+  const { type, value, result, numFmt } = cell.master;
+  const isFormula = type === ExcelJS.ValueType.Formula;
+  if (isFormula && result === undefined) {
     const error = 'The formula has no saved result. Replace it with its value';
-    return { type: 'text', text: `=${formula}`, error };
+    return { type: 'text', text: `=${value.formula ?? ''}`, error };
   }
-  return convertValue(formula ? result : value, numFmt ?? '');
+  return convertValue(isFormula ? result : value, numFmt ?? '');
 }
 
 function convertValue(value, numberFormat) {
