@@ -60,13 +60,16 @@ describe.each(['sheets', 'catalog.xlsx'])('export to %s', (name) => {
     expect(result).toEqual({ version: 1, diff: [], isPublished: false });
   });
 
-  test.each(['=1+1', "'=1+1", '- a list', '@noa', '="a"'])('keeps the text %s', async (text) => {
-    await publishTipText(text);
+  test.each(['=1+1', "'=1+1", '- a list', '@noa', '="a"', 'a_x1234_b'])(
+    'keeps the text %s',
+    async (text) => {
+      await publishTipText(text);
 
-    const catalog = await readCatalogSheets(await exportTo(name));
+      const catalog = await readCatalogSheets(await exportTo(name));
 
-    expect(catalog.tips[0].text).toBe(text);
-  });
+      expect(catalog.tips[0].text).toBe(text);
+    },
+  );
 
   test('refuses to overwrite sheets', async () => {
     await fixture.publishRows();

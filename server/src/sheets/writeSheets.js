@@ -48,10 +48,15 @@ async function writeWorkbook(path, rowsBySheet) {
     }));
     worksheet.addRows(
       formatRows(rowsBySheet[name], columns, (text, column) =>
-        column.numberFormat ? Number(text) : text,
+        column.numberFormat ? Number(text) : escapeWorkbookText(text),
       ),
     );
     worksheet.getRow(1).font = { bold: true };
   }
   await workbook.xlsx.writeFile(path);
+}
+
+/** In .xlsx, `_x0041_` stands for a character code. ExcelJS decodes it but does not escape it. */
+function escapeWorkbookText(text) {
+  return text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
 }
