@@ -60,7 +60,7 @@ describe.each(['sheets', 'catalog.xlsx'])('export to %s', (name) => {
     expect(result).toEqual({ version: 1, diff: [], isPublished: false });
   });
 
-  test.each(['=1+1', "'=1+1", '- a list', '@noa', '="a"', 'a_x1234_b'])(
+  test.each(['=1+1', "'=1+1", '- a list', '@noa', '="a"', 'a_x1234_b', '007', "'007"])(
     'keeps the text %s',
     async (text) => {
       await publishTipText(text);
@@ -79,7 +79,7 @@ describe.each(['sheets', 'catalog.xlsx'])('export to %s', (name) => {
   });
 });
 
-test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('escapes the text %s in CSV', async (text) => {
+test.each(['=1+1', '+1', '-1', '@SUM(A1)', '007'])('escapes the text %s in CSV', async (text) => {
   await publishTipText(text);
 
   const csv = await readFile(join(await exportTo('sheets'), 'tips.csv'), 'utf8');

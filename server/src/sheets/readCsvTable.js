@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 import Papa from 'papaparse';
+import { unescapeCsvText } from './csvEscape.js';
 import { SheetError } from './errors.js';
-import { unescapeFormula } from './formulaEscape.js';
 import { countKnownColumns, HEADER_SEARCH_ROW_COUNT } from './header.js';
 import { MAX_CSV_COLUMN_COUNT, MAX_CSV_LINE_COUNT } from './limits.js';
 import { readLimitedFile } from './readLimitedFile.js';
@@ -73,5 +73,5 @@ function selectDelimiter(text, definition) {
 function createCell(value) {
   // ="0123" is how exports keep Excel from converting a value.
   const text = value.trim().replace(/^="([^"]*)"$/, '$1');
-  return { type: 'text', text: unescapeFormula(text) };
+  return { type: 'text', text: unescapeCsvText(text) };
 }

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Papa from 'papaparse';
-import { escapeFormula } from './formulaEscape.js';
+import { escapeCsvText } from './csvEscape.js';
 import { isWorkbookPath } from './readTables.js';
 import { SHEET_DEFINITIONS } from './sheetDefinitions.js';
 
@@ -28,7 +28,7 @@ function formatRows(rows, columns, formatCell) {
 async function writeCsvFiles(directory, rowsBySheet) {
   for (const { name, columns } of SHEET_DEFINITIONS) {
     const rows = formatRows(rowsBySheet[name], columns, (text, column) =>
-      column.numberFormat ? text : escapeFormula(text),
+      column.numberFormat ? text : escapeCsvText(text),
     );
     const csv = Papa.unparse([columns.map((column) => column.name), ...rows], { newline: '\n' });
     await writeFile(join(directory, `${name}.csv`), `${BYTE_ORDER_MARK}${csv}\n`);
