@@ -61,6 +61,7 @@ test.each([
   ['offerings.seasonStart', 'Dec 1st', '12-01'],
   ['offerings.seasonEnd', '29 February', '02-29'],
   ['coupons.code', '="007"', '007'],
+  ['places.tips', '=" Bring cash "', 'Bring cash'],
   ['places.name', "'Ōpaekaʻa Falls", "'Ōpaekaʻa Falls"],
   ['places.name', 'Ko\u0304keʻe', 'Kōkeʻe'],
   ['places.tips', 'One.\r\nTwo.', 'One.\nTwo.'],

@@ -73,5 +73,5 @@ function selectDelimiter(text, definition) {
 function createCell(value) {
   // ="0123" is how exports keep Excel from converting a value.
   const text = value.trim().replace(/^="([^"]*)"$/, '$1');
-  return { type: 'text', text: unescapeCsvText(text) };
+  return { type: 'text', text: unescapeCsvText(text).trim() };
 }
