@@ -64,6 +64,8 @@ test.each([
   ['places.tips', '=" Bring cash "', 'Bring cash'],
   ['places.name', "'Ōpaekaʻa Falls", "'Ōpaekaʻa Falls"],
   ['places.name', 'Ko\u0304keʻe', 'Kōkeʻe'],
+  ['places.tips', 'Hungry? See example.com?menu', 'Hungry? See example.com?menu'],
+  ['places.bookingUrl', 'https://example.com/book?tour=1', 'https://example.com/book?tour=1'],
   ['places.tips', 'One.\r\nTwo.', 'One.\nTwo.'],
 ])('reads %s %j as %j', async (columnPath, text, expectedValue) => {
   expect(await readCell(columnPath, text)).toEqual(expectedValue);
@@ -113,6 +115,10 @@ test.each([
   ['coupons.code', '1.23457E+11', 'lost digits'],
   ['places.description', '#REF!', 'spreadsheet error'],
   ['places.name', 'Reef\u0000', 'control character'],
+  ['places.name', 'Reef\uFFFF', 'damaged character'],
+  ['places.name', 'Po?ipu Beach', 'lost ʻokina'],
+  ['places.name', '?Anini Beach', 'lost ʻokina'],
+  ['places.name', 'PoÊ»ipÅ« Beach', 'wrong encoding'],
   ['places.bookingUrl', 'http://example.com', 'https:'],
 ])('rejects %s %j and says %j', async (columnPath, text, expectedCause) => {
   const [sheetName, column] = columnPath.split('.');

@@ -1,7 +1,11 @@
 import { CellError } from '../errors.js';
 import { normalizeName } from '../normalizeName.js';
 
-const CONTROL_CHARACTER = /[^\P{Control}\n\t]/u;
+const INVALID_CHARACTER = /[^\P{Control}\n\t]|[\uFFFD-\uFFFF]/u;
+// Excel's legacy CSV encoding saves Poʻipū as Po?ip?. A word with a slash or a dot may be a URL.
+const LOST_OKINA = /(?<!\S)[^\s/.]*\?\p{Letter}/u;
+// The ʻokina, ū and curly quotation marks of a UTF-8 file that Excel opened as Windows-1252.
+const MISDECODED_CHARACTER = /Ê»|Å«|â€/;
 const SPREADSHEET_PRECISION = 15;
 
 export function parseText({ text, type }) {
@@ -14,10 +18,24 @@ export function parseText({ text, type }) {
     );
   }
   const normalizedText = text.replace(/\r\n?/g, '\n').normalize('NFC');
-  if (CONTROL_CHARACTER.test(normalizedText) || normalizedText.includes('\uFFFD')) {
+  assertUndamaged(normalizedText);
+  return normalizedText;
+}
+
+function assertUndamaged(text) {
+  if (MISDECODED_CHARACTER.test(text)) {
+    throw new CellError(
+      'The file was opened in the wrong encoding, which garbled its ʻokina and kahakō. Start again from an export',
+    );
+  }
+  if (LOST_OKINA.test(text)) {
+    throw new CellError(
+      'A question mark before a letter may be a lost ʻokina or kahakō. Retype it, and save as "CSV UTF-8"',
+    );
+  }
+  if (INVALID_CHARACTER.test(text)) {
     throw new CellError('The text contains a control character or a damaged character. Retype it');
   }
-  return normalizedText;
 }
 
 /** A workbook cell may show "Book here" and carry the address as its link. */
