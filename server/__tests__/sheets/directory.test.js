@@ -76,7 +76,12 @@ test('reads a missing sheet as empty', async () => {
   expect(catalog.offerings).toEqual([]);
 });
 
-test.each(['opening_hours.csv', 'Opening Hours.CSV'])('accepts the name %s', async (fileName) => {
+test.each([
+  'opening_hours.csv',
+  'Opening Hours.CSV',
+  'Kauai - Opening Hours.csv',
+  'openingHours-Table 1.csv',
+])('accepts the name %s', async (fileName) => {
   const { catalog } = await readFiles({ [fileName]: formatCsv('openingHours') });
 
   expect(catalog.openingHours).toHaveLength(1);
@@ -86,6 +91,7 @@ test.each([
   ['restriction.csv', 'Unknown sheet name'],
   ['restrictions.xlsx', 'Save this one as restrictions.csv'],
   ['places.tsv', 'Duplicate sheet'],
+  ['Kauai - places.csv', 'Duplicate sheet'],
 ])('rejects the file %s', async (fileName, expectedCause) => {
   await expect(readFiles({ [fileName]: HEADER })).rejects.toThrow(expectedCause);
 });

@@ -8,6 +8,9 @@ import { findSheetDefinition, SHEET_NAMES } from './sheetDefinitions.js';
 const DELIMITED_EXTENSIONS = ['.csv', '.tsv'];
 const SPREADSHEET_EXTENSIONS = ['.xlsx', '.xls', '.ods', '.numbers'];
 const HIDDEN_OR_LOCK_FILE = /^(\.|~\$)/;
+// Google Sheets names a download "Kauai - places.csv", and Numbers "places-Table 1.csv".
+const TABLE_NAME_SUFFIX = / ?- ?Table \d+$/;
+const DOCUMENT_NAME_PREFIX = /^.* - /;
 
 export function isWorkbookPath(path) {
   return extname(path).toLowerCase() === '.xlsx';
@@ -43,7 +46,9 @@ export async function readTables(path) {
 }
 
 function resolveDefinition({ name, label }, tables) {
-  const definition = findSheetDefinition(name);
+  const definition = findSheetDefinition(
+    name.replace(TABLE_NAME_SUFFIX, '').replace(DOCUMENT_NAME_PREFIX, ''),
+  );
   if (!definition) {
     const message = `Unknown sheet name. Expected ${SHEET_NAMES.join(', ')}`;
     throw new SheetError([{ sheet: label, message }]);
