@@ -95,6 +95,12 @@ test('writes text that looks like a formula as a string cell in a workbook', asy
   expect(workbook.getWorksheet('tips').getCell('D2').type).toBe(ExcelJS.ValueType.String);
 });
 
+test.each(['kauai.csv', 'kauai.ods'])('refuses to export to %s', async (name) => {
+  await fixture.publishRows();
+
+  await expect(exportTo(name)).rejects.toThrow('Expected a directory for CSV sheets or an .xlsx');
+});
+
 test('exports an earlier version', async () => {
   await publishTipText('First');
   await publishTipText('Second');

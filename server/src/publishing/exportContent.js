@@ -1,10 +1,10 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { getContent } from '../database/catalogVersions.js';
 import { findPhotoBytes } from '../database/photos.js';
 import { getPhotoHash } from '../photos/photoUrls.js';
-import { isWorkbookPath } from '../sheets/readTables.js';
+import { hasSheetExtension, isWorkbookPath } from '../sheets/fileFormats.js';
 import { SHEET_NAMES } from '../sheets/sheetDefinitions.js';
 import { writeSheets } from '../sheets/writeSheets.js';
 
@@ -12,6 +12,7 @@ const PHOTO_DIRECTORY = 'photos';
 
 /** Writes the sheets and photos of `version`, or of the newest one. Returns its number. */
 export async function exportContent(database, path, { version, force = false } = {}) {
+  assertSupportedPath(path);
   if (!force) assertNothingOverwritten(path);
   const { catalog, feeds } = await getContent(database, version);
 
@@ -27,6 +28,14 @@ export async function exportContent(database, path, { version, force = false } =
 
   await writeSheets(path, { ...catalog, photos, feeds });
   return catalog.meta.version;
+}
+
+/** Without this check, kauai.csv or kauai.ods would be created as a directory. */
+function assertSupportedPath(path) {
+  const isFile = existsSync(path) ? !statSync(path).isDirectory() : hasSheetExtension(path);
+  if (isFile && !isWorkbookPath(path)) {
+    throw new Error(`${path}: Expected a directory for CSV sheets or an .xlsx workbook`);
+  }
 }
 
 function assertNothingOverwritten(path) {

@@ -2,24 +2,20 @@ import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { dirname, extname, join, parse } from 'node:path';
 import { SheetError } from './errors.js';
+import { hasSheetExtension, isDelimitedPath, isWorkbookPath } from './fileFormats.js';
 import { readCsvTable } from './readCsvTable.js';
 import { findSheetDefinition, SHEET_NAMES } from './sheetDefinitions.js';
 
-const DELIMITED_EXTENSIONS = ['.csv', '.tsv'];
-const SPREADSHEET_EXTENSIONS = ['.xlsx', '.xls', '.ods', '.numbers'];
 const HIDDEN_OR_LOCK_FILE = /^(\.|~\$)/;
 // Google Sheets names a download "Kauai - places.csv", and Numbers "places-Table 1.csv".
 const TABLE_NAME_SUFFIX = / ?- ?Table \d+$/;
 const DOCUMENT_NAME_PREFIX = /^.* - /;
 
-export function isWorkbookPath(path) {
-  return extname(path).toLowerCase() === '.xlsx';
-}
-
 /** Reads a directory or a workbook as `{ tables, issues, baseDirectory }`. */
 export async function readTables(path) {
-  if (!existsSync(path))
+  if (!existsSync(path)) {
     throw new SheetError([{ sheet: path, message: 'No such file or directory' }]);
+  }
   const isDirectory = (await stat(path)).isDirectory();
   if (!isDirectory && !isWorkbookPath(path)) {
     const message = 'Expected a directory of CSV sheets or one .xlsx workbook';
@@ -82,17 +78,14 @@ async function listDirectorySources(directory) {
 
 /** A sheet saved in another format is reported: skipping it would read as an empty sheet. */
 function isPossibleSheet(entry) {
-  const extension = extname(entry.name).toLowerCase();
   if (HIDDEN_OR_LOCK_FILE.test(entry.name) || entry.isDirectory()) return false;
-  if (DELIMITED_EXTENSIONS.includes(extension)) return true;
+  if (isDelimitedPath(entry.name)) return true;
   const isSheetName = Boolean(findSheetDefinition(entry.name.split('.')[0]));
-  return isSheetName && [...SPREADSHEET_EXTENSIONS, '.txt', ''].includes(extension);
+  return isSheetName && (hasSheetExtension(entry.name) || extname(entry.name) === '');
 }
 
 function readSheetFile(path, definition) {
-  if (DELIMITED_EXTENSIONS.includes(extname(path).toLowerCase())) {
-    return readCsvTable(path, definition);
-  }
+  if (isDelimitedPath(path)) return readCsvTable(path, definition);
   const message = `A directory holds CSV sheets only. Save this one as ${definition.name}.csv`;
   throw new SheetError([{ sheet: parse(path).base, message }]);
 }

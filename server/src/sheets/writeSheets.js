@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Papa from 'papaparse';
 import { escapeCsvText } from './csvEscape.js';
-import { isWorkbookPath } from './readTables.js';
+import { isWorkbookPath } from './fileFormats.js';
 import { SHEET_DEFINITIONS } from './sheetDefinitions.js';
 
 // Without it Excel opens a CSV file in a legacy encoding, and the ʻokina is lost.
