@@ -1,7 +1,5 @@
-const MIN_ABBREVIATION_LENGTH = 3;
-
-/** The index of the name that `text` spells out or abbreviates (`Sept`, `thurs`), or -1. */
+/** The index of the only name that starts with `text` (`Sept`, `thurs`, `F`), or -1. */
 export function findNameIndex(names, text) {
-  if (text.length < MIN_ABBREVIATION_LENGTH) return -1;
-  return names.findIndex((name) => name.toLowerCase().startsWith(text.toLowerCase()));
+  const matches = names.filter((name) => name.toLowerCase().startsWith(text.toLowerCase()));
+  return matches.length === 1 ? names.indexOf(matches[0]) : -1;
 }

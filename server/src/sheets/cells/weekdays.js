@@ -8,6 +8,8 @@ const NAMED_RANGES = new Map([
   ['weekdays', 'mon-fri'],
   ['weekends', 'sat-sun'],
 ]);
+// The s of "Sundays" and "Weds", but not of "FS", and the period of "Mon.".
+const DAY_SUFFIX = /((?<=\w{3})s)?\.?$/;
 const EXPECTATION = 'Expected days such as Mon-Fri, "Tue, Thu", Daily, or 0 (Sunday) to 6';
 
 export function parseWeekdays({ text }) {
@@ -35,7 +37,7 @@ function expandRange(range) {
 
 function parseWeekday(text) {
   if (/^[0-6]$/.test(text)) return Number(text);
-  const day = findNameIndex(DAY_NAMES, text.replace(/s?\.?$/, ''));
+  const day = findNameIndex(DAY_NAMES, text.replace(DAY_SUFFIX, ''));
   if (day === -1) throw new CellError(EXPECTATION);
   return day;
 }
