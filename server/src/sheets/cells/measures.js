@@ -52,7 +52,7 @@ export function parseHeightCm(cell) {
 export function parseAgeYears(cell) {
   const expectation = 'Expected an age in whole years, such as 7';
   const { amount, unit } = splitQuantity(cell, expectation);
-  if (!/^(y|yrs?|years?)?$/i.test(unit)) throw new CellError(expectation);
+  if (!amount.isInteger() || !/^(y|yrs?|years?)?$/i.test(unit)) throw new CellError(expectation);
   return amount.toNumber();
 }
 
@@ -63,9 +63,11 @@ export function parseDurationMin(cell) {
   const [, hours, minutes] = HOURS_AND_MINUTES.exec(cell.text) ?? [];
   if (hours) return Number(hours) * 60 + Number(minutes);
 
-  const expectation = 'Expected a duration in minutes or hours, such as 90 or 1.5 h';
+  const expectation = 'Expected whole minutes, or hours with their unit, such as 90 or 1.5 h';
   const { amount, unit } = splitQuantity(cell, expectation);
-  if (/^(m|mins?|minutes?)?$/i.test(unit)) return amount.toNumber();
-  if (/^(h|hrs?|hours?)$/i.test(unit)) return amount.times(60).toNumber();
-  throw new CellError(expectation);
+  const isHours = /^(h|hrs?|hours?)$/i.test(unit);
+  if (!isHours && !/^(m|mins?|minutes?)?$/i.test(unit)) throw new CellError(expectation);
+  const duration = isHours ? amount.times(60) : amount;
+  if (!duration.isInteger()) throw new CellError(expectation);
+  return duration.toNumber();
 }
