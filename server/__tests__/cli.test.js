@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { buildOffering, buildPlace } from '../../test/builders/index.js';
+import { buildOffering, buildPlace, buildRestriction } from '../../test/builders/index.js';
 import { runCatalogCommand } from '../../test/support/processes.js';
 import { createSheetDirectory } from '../../test/support/sheets.js';
 import { createTemporaryDirectory } from '../../test/support/temporaryDirectory.js';
@@ -48,6 +48,20 @@ test('diff shows the old and the new value, and publishes nothing', async () => 
 
   expect(stdout).toContain('~ offering-1: adultPrice "100.00" → "110.00"');
   expect(await fixture.getCatalog(2)).toBeNull();
+});
+
+test('diff names the offering of a changed restriction', async () => {
+  const offerings = [buildOffering()];
+  const restriction = buildRestriction({ offeringId: 'offering-1', minAge: 5 });
+  await fixture.publishRows({ offerings, restrictions: [restriction] });
+  const restrictions = [{ ...restriction, minAge: 7 }];
+
+  const { stdout } = await runWithDatabase(
+    'diff',
+    await createSheetDirectory({ offerings, restrictions }),
+  );
+
+  expect(stdout).toContain('~ place-1, offeringId "offering-1": minAge 5 → 7');
 });
 
 test('publish --confirm-removals publishes a large removal', async () => {

@@ -2,6 +2,7 @@ import { formatValue } from '../sheets/errors.js';
 import { getRowKey } from './diffContent.js';
 
 const CONTEXT_LENGTH = 20;
+const QUALIFYING_FIELDS = ['offeringId', 'from', 'site', 'title', 'daysOfWeek'];
 
 export function formatPublication({ version, diff, isPublished }) {
   if (!isPublished) return `No changes. Version ${version} remains the newest.`;
@@ -36,12 +37,22 @@ function describeRow(row) {
     .join(', ');
 }
 
+/** Rows without an id share a key, so the label adds the fields that tell them apart. */
+function labelRow(row) {
+  if (row.id) return row.id;
+  const qualifiers = QUALIFYING_FIELDS.filter(
+    (field) => row[field] && row[field] !== getRowKey(row),
+  );
+  const details = qualifiers.map((field) => `${field} ${formatValue(row[field])}`);
+  return [getRowKey(row), ...details].join(', ');
+}
+
 function describeChange({ before, after }) {
   return listFields(after)
     .filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]))
     .map((field) => {
       const values = dropCommonPrefix(before[field] ?? null, after[field]).map(formatValue);
-      return `  ~ ${getRowKey(after)}: ${field} ${values.join(' → ')}`;
+      return `  ~ ${labelRow(after)}: ${field} ${values.join(' → ')}`;
     });
 }
 
