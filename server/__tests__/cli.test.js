@@ -83,6 +83,13 @@ test('versions lists a rollback first', async () => {
   expect(stdout).toMatch(/^ +3 .* rollback to 1\n +2 .*\n +1 .*\n$/);
 });
 
+test('rollback rejects a version that is not a positive integer', async () => {
+  expect(await runWithDatabase('rollback', '1.5')).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('Expected an integer from 1'),
+  });
+});
+
 test('export says when nothing is published', async () => {
   const path = join(await createTemporaryDirectory(), 'sheets');
 

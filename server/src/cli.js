@@ -1,9 +1,9 @@
 import { Command } from 'commander';
+import { addCheckSourcesCommand } from './commands/checkSourcesCommand.js';
 import { addPublishCommands } from './commands/publishCommands.js';
 import { addValidateCommand } from './commands/validateCommand.js';
 import { addVersionCommands } from './commands/versionCommands.js';
 import { SheetError } from './sheets/errors.js';
-import { addCheckSourcesCommand } from './sources/checkSourcesCommand.js';
 
 const program = new Command('catalog').description('Check and publish the Kākou catalog');
 addValidateCommand(program);

@@ -1,10 +1,13 @@
 import { getHawaiiDate, getHawaiiTime } from '@kakou/core';
-import { InvalidArgumentError } from 'commander';
 import { listVersions } from '../database/catalogVersions.js';
 import { exportContent } from '../publishing/exportContent.js';
 import { formatPublication } from '../publishing/formatDiff.js';
 import { rollBackToVersion } from '../publishing/publish.js';
+import { createIntegerParser } from './createIntegerParser.js';
 import { withDatabase } from './withDatabase.js';
+
+const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
+const parseVersion = createIntegerParser(1, MAX_POSTGRES_INTEGER);
 
 export function addVersionCommands(program) {
   program
@@ -22,11 +25,6 @@ export function addVersionCommands(program) {
     .description("publish an earlier version's content as a new version")
     .argument('<version>', 'the version to restore', parseVersion)
     .action(runRollback);
-}
-
-function parseVersion(text) {
-  if (!/^[1-9]\d{0,8}$/.test(text)) throw new InvalidArgumentError('Expected a version number.');
-  return Number(text);
 }
 
 async function runExport(path, { from, force }) {

@@ -1,23 +1,13 @@
 import { getHawaiiDate } from '@kakou/core';
-import { InvalidArgumentError } from 'commander';
-import { addSheetArguments } from '../commands/sheetArguments.js';
 import { readSheets } from '../sheets/readSheets.js';
-import { findExpiringCoupons, findOverduePlaces } from './checkDates.js';
-import { checkSources } from './checkSources.js';
-import { formatJsonReport, formatTextReport } from './formatReport.js';
-import { readState, writeState } from './stateFile.js';
+import { findExpiringCoupons, findOverduePlaces } from '../sources/checkDates.js';
+import { checkSources } from '../sources/checkSources.js';
+import { formatJsonReport, formatTextReport } from '../sources/formatReport.js';
+import { readState, writeState } from '../sources/stateFile.js';
+import { createIntegerParser } from './createIntegerParser.js';
+import { addSheetArguments } from './sheetArguments.js';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
-
-function createIntegerParser(min, max) {
-  return (text) => {
-    const value = Number(text);
-    if (!/^\d+$/.test(text) || value < min || value > max) {
-      throw new InvalidArgumentError(`Expected an integer from ${min} to ${max}.`);
-    }
-    return value;
-  };
-}
 
 export function addCheckSourcesCommand(program) {
   const parseDayCount = createIntegerParser(0, 3650);
