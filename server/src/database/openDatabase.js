@@ -11,8 +11,8 @@ export function describeDatabaseError(error) {
 }
 
 /**
- * Applies pending migrations and returns a pool. `onConnectionError` hears of connections that
- * break; the pool replaces them, and a query in progress rejects by itself.
+ * Applies pending migrations and returns a pool. `onConnectionError` is called when a connection
+ * fails; the pool replaces them, and a query in progress rejects by itself.
  */
 export async function openDatabase(databaseUrl, { queryTimeoutMs, onConnectionError }) {
   const config = {

@@ -9,10 +9,10 @@ import { registerPhotoRoutes } from './photoRoutes.js';
 
 const MAX_BODY_BYTES = 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
-// With the connection timeout, this answers 503 before the app gives up after 10 s.
+// With the connection timeout, this answers 503 before the app's 10 s timeout.
 const QUERY_TIMEOUT_MS = 5000;
 
-/** Connects, migrates and loads the catalog. Returns a Fastify instance; `close` frees it all. */
+/** Connects, migrates and loads the catalog. Returns a Fastify instance; `close` ends the pool. */
 export async function createServer({ databaseUrl, trustProxy, deletionRateLimit, logLevel }) {
   const app = Fastify({
     logger: { level: logLevel },

@@ -1,5 +1,5 @@
+import { groupBy } from '../groupBy.js';
 import { SHEET_NAMES } from '../sheets/sheetDefinitions.js';
-import { groupBy } from './groupBy.js';
 
 /** A row without an id is identified by what it belongs to. */
 export function getRowKey(row) {

@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import ExcelJS from 'exceljs';
+import { MAX_SIGNIFICANT_DIGITS } from './limits.js';
 
-const SPREADSHEET_PRECISION = 15;
 const LAST_EPOCH_YEAR = 1904;
 const MINUTE_MS = 60_000;
 
@@ -37,7 +37,7 @@ function convertValue(value, numberFormat) {
 }
 
 function formatNumber(value, numberFormat) {
-  const number = new Decimal(value).toSignificantDigits(SPREADSHEET_PRECISION);
+  const number = new Decimal(value).toSignificantDigits(MAX_SIGNIFICANT_DIGITS);
   const [positiveFormat] = numberFormat.replace(/[_*]./g, '').split(';');
   const pattern = positiveFormat.replace(FORMAT_LITERAL, '');
 

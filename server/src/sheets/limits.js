@@ -10,6 +10,9 @@ export const MAX_CELL_LENGTH = 10_000;
 export const MAX_CSV_LINE_COUNT = 1_048_576;
 export const MAX_CSV_COLUMN_COUNT = 16_384;
 
+// A spreadsheet rounds a number to this many digits.
+export const MAX_SIGNIFICANT_DIGITS = 15;
+
 export function formatMegabytes(byteCount) {
   return `${Math.ceil(byteCount / MEGABYTE)} MB`;
 }

@@ -57,7 +57,7 @@ function decodeUtf8(bytes, label) {
   }
 }
 
-/** The delimiter that reveals the most column names; title rows mislead frequency counts. */
+/** Returns the delimiter that yields the most known column names. Title rows skew frequency counts. */
 function selectDelimiter(text, definition) {
   const scores = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse(text, {

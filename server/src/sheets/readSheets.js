@@ -17,7 +17,7 @@ import { feedSchema, SHEET_DEFINITIONS } from './sheetDefinitions.js';
 const UNPUBLISHED_AT = new Date(0).toISOString();
 
 /**
- * Reads a directory of CSV sheets or an .xlsx workbook. `dateOrder` ('mdy' or 'dmy') settles dates
+ * Reads a directory of CSV sheets or an .xlsx workbook. `dateOrder` ('mdy' or 'dmy') disambiguates dates
  * like 6/1/2027. Throws a SheetError that lists every problem. Returns:
  * - `catalog`: parsed, with version 0 and the epoch for `publishedAt` and `updatedAt`
  * - `feeds`: `{ name, url }` rows

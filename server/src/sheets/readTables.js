@@ -57,7 +57,7 @@ function resolveDefinition({ name, label }, tables) {
 }
 
 async function listWorkbookSources(path) {
-  // ExcelJS takes a third of a second to load, which CSV readers need not pay.
+  // ExcelJS takes a third of a second to load, so only a workbook imports it.
   const { readWorkbookTables } = await import('./readWorkbookTables.js');
   const tables = await readWorkbookTables(path);
   return tables.map((table) => ({ name: table.label, label: table.label, readTable: () => table }));

@@ -1,17 +1,13 @@
+import { groupBy } from '../groupBy.js';
 import { checkFeed } from './checkFeed.js';
 import { checkPage } from './checkPage.js';
 import { createSourceFetcher } from './createSourceFetcher.js';
 import { SourceError } from './SourceError.js';
 
 /** Returns one `{ url, names }` per distinct URL, ignoring fragments. */
-function groupByUrl(rows) {
-  const sources = new Map();
-  for (const row of rows) {
-    const [url] = row.url.split('#');
-    if (!sources.has(url)) sources.set(url, { url, names: [] });
-    sources.get(url).names.push(row.name);
-  }
-  return [...sources.values()];
+function listSources(rows) {
+  const rowsByUrl = groupBy(rows, (row) => row.url.split('#')[0]);
+  return [...rowsByUrl].map(([url, urlRows]) => ({ url, names: urlRows.map((row) => row.name) }));
 }
 
 async function checkGroup({ rows, previousSnapshots, fetchSource, checkResponse }) {
@@ -28,7 +24,7 @@ async function checkGroup({ rows, previousSnapshots, fetchSource, checkResponse 
     }
   }
 
-  const results = await Promise.all(groupByUrl(rows).map(checkSource));
+  const results = await Promise.all(listSources(rows).map(checkSource));
   const listResults = (field) => results.filter((result) => result[field]);
   return {
     sourceCount: results.length,

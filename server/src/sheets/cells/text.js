@@ -1,4 +1,5 @@
 import { CellError } from '../errors.js';
+import { MAX_SIGNIFICANT_DIGITS } from '../limits.js';
 import { normalizeName } from '../normalizeName.js';
 
 const INVALID_CHARACTER = /[^\P{Control}\n\t]|[\uFFFD-\uFFFF]/u;
@@ -6,13 +7,12 @@ const INVALID_CHARACTER = /[^\P{Control}\n\t]|[\uFFFD-\uFFFF]/u;
 const LOST_OKINA = /(?<!\S)[^\s/.]*\?\p{Letter}/u;
 // The ʻokina, ū and curly quotation marks of a UTF-8 file that Excel opened as Windows-1252.
 const MISDECODED_CHARACTER = /Ê»|Å«|â€/;
-const SPREADSHEET_PRECISION = 15;
 
 export function parseText({ text, type }) {
   if (type === 'date') {
     throw new CellError('The spreadsheet turned this text into a date. Format the column as text');
   }
-  if (type === 'number' && text.length > SPREADSHEET_PRECISION) {
+  if (type === 'number' && text.length > MAX_SIGNIFICANT_DIGITS) {
     throw new CellError(
       'The spreadsheet turned this text into a rounded number. Format the column as text',
     );
@@ -49,7 +49,7 @@ export function parseBoolean({ text }) {
   throw new CellError('Expected yes or no');
 }
 
-/** Maps `Temporarily closed` to `temporarilyClosed`. The schema judges any other text. */
+/** Maps `Temporarily closed` to `temporarilyClosed`. The schema validates any other text. */
 export function parseChoice(cell, choices) {
   const key = normalizeName(cell.text);
   return choices.find((choice) => normalizeName(choice) === key) ?? parseText(cell);
