@@ -77,6 +77,7 @@ const offeringSchema = z.object({
   bookingUrl: httpsUrlSchema,
   bookingFee: makeOptional(moneySchema),
   taxPercent: makeOptional(percentSchema),
+  dayPassId: makeOptional(idSchema),
 });
 
 const restrictionSchema = z

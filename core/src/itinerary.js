@@ -61,9 +61,19 @@ function summarizeCosts(evaluations) {
 export function evaluateItinerary(catalogIndex, { stops, members, trip, today }) {
   const days = groupStopsByDay(stops, trip).map(({ day, isInTrip, stops: dayStops }) => {
     const isOutsideTrip = Boolean(trip) && !isInTrip;
-    const evaluations = dayStops
-      .sort(compareByTime)
-      .map((stop) => evaluateStop(catalogIndex, { stop, day, members, isOutsideTrip, today }));
+    const evaluations = [];
+    for (const stop of dayStops.sort(compareByTime)) {
+      evaluations.push(
+        evaluateStop(catalogIndex, {
+          stop,
+          day,
+          members,
+          isOutsideTrip,
+          today,
+          earlierStops: evaluations,
+        }),
+      );
+    }
     return { date: day.date, isInTrip, stops: evaluations, ...summarizeCosts(evaluations) };
   });
 

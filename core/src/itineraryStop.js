@@ -27,14 +27,27 @@ function listGroupChanges({ stop, option, participants }) {
   return changes;
 }
 
-function calculateCost(catalogIndex, { stop, place, option, participants, today }) {
+/** Returns the participants who have not paid for the offering's day pass at an earlier stop. */
+function listPayingMembers({ offering, participants, earlierStops }) {
+  if (!offering?.dayPassId) return participants;
+  const passStops = earlierStops.filter(
+    (other) => other.offering?.dayPassId === offering.dayPassId,
+  );
+  return participants.filter(
+    (member) => !passStops.some((other) => other.participants.includes(member)),
+  );
+}
+
+function calculateCost(catalogIndex, { stop, place, option, participants, payingMembers, today }) {
   // What a past stop cost does not follow today's prices and coupons.
-  if (stop.date < today && stop.plannedTotal != null)
+  if (stop.date < today && stop.plannedTotal != null) {
     return { total: stop.plannedTotal, coupon: null };
+  }
   const { offering } = option;
   if (!offering) return isFreeActivity(place, [option]) ? NO_COST : UNKNOWN_COST;
   if (participants.length === 0) return UNKNOWN_COST;
-  const booking = { offering, members: participants, today, visitDate: stop.date };
+  if (payingMembers.length === 0) return NO_COST;
+  const booking = { offering, members: payingMembers, today, visitDate: stop.date };
   return calculateQuote(catalogIndex, booking);
 }
 
@@ -51,18 +64,24 @@ function listAdvisoryWarnings(catalogIndex, { placeId, day }) {
 
 /**
  * Evaluates one stored stop against the current catalog and group, as
- * `{ stop, place, offering, participants, endTime, cost, coupon, changes, warnings }`.
- * `day` is the day record (see createDay) of `stop.date`.
+ * `{ stop, place, offering, participants, endTime, cost, coupon, isPrepaid, changes, warnings }`.
+ * `day` is the day record (see createDay) of `stop.date`, and `earlierStops` are that day's
+ * evaluations so far. `isPrepaid` means that their day pass covers every participant.
  */
-export function evaluateStop(catalogIndex, { stop, day, members, isOutsideTrip, today }) {
+export function evaluateStop(
+  catalogIndex,
+  { stop, day, members, isOutsideTrip, today, earlierStops },
+) {
   const place = catalogIndex.getPlace(stop.placeId);
   const option = place && catalogIndex.getOption(place.id, stop.offeringId);
   const offering = option?.offering ?? null;
   const participants = members.filter((member) => stop.memberIds.includes(member.id));
+  const payingMembers = listPayingMembers({ offering, participants, earlierStops });
+  const isPrepaid = participants.length > 0 && payingMembers.length === 0;
   const listingChange = findListingChange(catalogIndex, { stop, place, offering });
   const { total: cost, coupon } = listingChange
     ? UNKNOWN_COST
-    : calculateCost(catalogIndex, { stop, place, option, participants, today });
+    : calculateCost(catalogIndex, { stop, place, option, participants, payingMembers, today });
 
   // Without a listing or a participant there is no price to compare, and another change says why.
   const isPriceComparable = !listingChange && participants.length > 0 && stop.date >= today;
@@ -78,5 +97,16 @@ export function evaluateStop(catalogIndex, { stop, day, members, isOutsideTrip, 
   const endTime = calculateEndTime(stop, offering);
   const warnings = place ? listAdvisoryWarnings(catalogIndex, { placeId: place.id, day }) : [];
   if (participants.length > 0 && !participants.some(isAdult)) warnings.push({ type: 'noAdult' });
-  return { stop, place, offering, participants, endTime, cost, coupon, changes, warnings };
+  return {
+    stop,
+    place,
+    offering,
+    participants,
+    endTime,
+    cost,
+    coupon,
+    isPrepaid,
+    changes,
+    warnings,
+  };
 }
