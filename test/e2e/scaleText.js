@@ -6,8 +6,16 @@ export function scaleText(page, scale) {
   return page.evaluate((requestedScale) => {
     function findTextProps(element) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-      const fiber = element[fiberKey];
-      return { ...fiber?.return?.return?.memoizedProps, ...fiber?.return?.memoizedProps };
+      const props = {};
+      // The components between this element and the element that contains it.
+      for (
+        let fiber = element[fiberKey]?.return;
+        fiber && typeof fiber.type !== 'string';
+        fiber = fiber.return
+      ) {
+        Object.assign(props, fiber.memoizedProps);
+      }
+      return props;
     }
 
     const measurements = [...document.querySelectorAll('[dir], [dir] span, input, textarea')].map(

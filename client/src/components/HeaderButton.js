@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
-import { RADII, SPACING } from '../styles/tokens';
+import { BAR_FONT_SCALE, RADII, SPACING } from '../styles/tokens';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -18,7 +18,12 @@ export function HeaderButton({ icon, label, isActive = false, isBusy = false, ..
         <Icon name={icon} size={label ? 17 : 22} color={color} />
       )}
       {label ? (
-        <ThemedText variant="secondary" weight="semibold" color={color} maxFontSizeMultiplier={1.4}>
+        <ThemedText
+          variant="secondary"
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
+        >
           {label}
         </ThemedText>
       ) : null}

@@ -1,7 +1,7 @@
 import { calculateDistanceMiles, REGION_NAMES, summarizeRankings } from '@kakou/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useCatalogIndex, useFavoriteStore, useLocationStore } from '../hooks/useStores';
 import { createStylesHook } from '../hooks/useTheme';
 import { findFavorite } from '../stores/favoriteStore';
@@ -16,6 +16,12 @@ import { PriceLabel } from './PriceLabel';
 import { RatingLabel } from './RatingLabel';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
+
+// The picture gives way to the text on a narrow phone and at large text sizes.
+function getImageSize({ width, fontScale }) {
+  if (fontScale > 1.5) return 56;
+  return width < 360 ? 84 : 104;
+}
 
 /**
  * `options` are those that passed the filter; by default, all of the place's. `days` (see
@@ -34,6 +40,7 @@ export const PlaceRow = memo(function PlaceRow({
   const position = useLocationStore((state) => state.position);
   const isSaved = useFavoriteStore((state) => findFavorite(state, place.id) !== null);
 
+  const imageSize = getImageSize(useWindowDimensions());
   const shownOptions = options ?? catalogIndex.getOptions(place.id);
   const ranking = summarizeRankings(catalogIndex, place.id);
   const operatorCount = new Set(shownOptions.map(({ offering }) => offering?.providerName)).size;
@@ -53,7 +60,13 @@ export const PlaceRow = memo(function PlaceRow({
         {...touchableProps}
       >
         <View>
-          <PlaceImage place={place} style={styles.image} />
+          <PlaceImage
+            place={place}
+            style={[
+              styles.image,
+              { width: imageSize, minHeight: imageSize, maxHeight: imageSize * 1.3 },
+            ]}
+          />
           {isSaved && (
             <View role="img" aria-label="Saved" style={styles.savedMark}>
               <Icon name="bookmark" size={14} color="primary" />
@@ -94,7 +107,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   row: { flexDirection: 'row', gap: SPACING.md },
   pressedRow: { borderRadius: RADII.control, backgroundColor: colors.subtle },
-  image: { width: 104, minHeight: 104, flexGrow: 1, maxHeight: 156, borderRadius: RADII.control },
+  image: { flexGrow: 1, borderRadius: RADII.control },
   savedMark: {
     position: 'absolute',
     top: 6,

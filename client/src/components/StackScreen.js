@@ -2,13 +2,13 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { createStylesHook } from '../hooks/useTheme';
-import { MIN_TARGET_SIZE, SPACING } from '../styles/tokens';
+import { BAR_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '../styles/tokens';
 import { ActionBar } from './ActionBar';
 import { BackButton } from './BackButton';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { ThemedText } from './ThemedText';
 
-const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: BAR_FONT_SCALE };
 
 /** The frame of a pushed screen: Back, a title, and a footer that stays above the keyboard. */
 export function StackScreen({ title, subtitle, action, footer, children }) {

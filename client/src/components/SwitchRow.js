@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 
 /** The system switch is the accessible control; a tap on the text beside it toggles too. */
-export function SwitchRow({ icon, title, subtitle, value, onChange }) {
+export function SwitchRow({ icon, title, subtitle, value, onChange, maxFontSizeMultiplier }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -18,8 +18,14 @@ export function SwitchRow({ icon, title, subtitle, value, onChange }) {
       >
         {icon && <Icon name={icon} color="primary" />}
         <View style={styles.text}>
-          <ThemedText weight="semibold">{title}</ThemedText>
-          <ThemedText variant="secondary" color="secondary">
+          <ThemedText weight="semibold" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+            {title}
+          </ThemedText>
+          <ThemedText
+            variant="secondary"
+            color="secondary"
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+          >
             {subtitle}
           </ThemedText>
         </View>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCatalogIndex } from '../hooks/useStores';
 import { createStylesHook } from '../hooks/useTheme';
-import { MIN_TARGET_SIZE, RADII, SPACING } from '../styles/tokens';
+import { BAR_FONT_SCALE, MIN_TARGET_SIZE, RADII, SPACING } from '../styles/tokens';
 import { CatalogGate } from './CatalogGate';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { OfflineBanner } from './OfflineBanner';
@@ -23,12 +23,16 @@ export function TabScreen({ title, subtitle, action, headerControl, children }) 
               variant="header"
               color="onHeader"
               role="heading"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={BAR_FONT_SCALE}
             >
               {title}
             </ThemedText>
             {subtitle ? (
-              <ThemedText variant="secondary" color="onHeaderSecondary" maxFontSizeMultiplier={1.4}>
+              <ThemedText
+                variant="secondary"
+                color="onHeaderSecondary"
+                maxFontSizeMultiplier={BAR_FONT_SCALE}
+              >
                 {subtitle}
               </ThemedText>
             ) : null}

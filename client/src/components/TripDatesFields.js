@@ -40,14 +40,12 @@ export function TripDatesFields({ draft }) {
               style={[styles.field, errors[field] && styles.invalidField]}
             >
               <Icon name="calendar-outline" color="primary" />
-              <ThemedText
-                variant="rowTitle"
-                color={date ? 'text' : 'secondary'}
-                style={styles.date}
-              >
-                {dateText}
-              </ThemedText>
-              <ThemedText color="secondary">{date?.slice(0, 4)}</ThemedText>
+              <Row isSpread style={styles.date}>
+                <ThemedText variant="rowTitle" color={date ? 'text' : 'secondary'}>
+                  {dateText}
+                </ThemedText>
+                <ThemedText color="secondary">{date?.slice(0, 4)}</ThemedText>
+              </Row>
             </Touchable>
             {openField === field && (
               <DatePicker
@@ -96,7 +94,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   invalidField: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
-  date: { flex: 1 },
+  date: { flex: 1, rowGap: 0, paddingVertical: SPACING.sm },
 
   summary: {
     marginTop: SPACING.sm,

@@ -96,4 +96,6 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 export const RADII = { control: 14, card: 20, sheet: 28, pill: 999 };
 export const MIN_TARGET_SIZE = 44;
 export const TAB_BAR_HEIGHT = 68;
+/** Text in fixed bars stops growing here, so that the content between them keeps its room. */
+export const BAR_FONT_SCALE = 1.3;
 export const MOTION_DURATION_MS = 200;

@@ -20,14 +20,15 @@ export function describeStopTime({ stop, endTime }) {
   return endTime ? `${formatTime(stop.time)} – ${formatTime(endTime)}` : formatTime(stop.time);
 }
 
-export function describeStopCost(cost) {
+export function describeStopCost({ cost, isPrepaid }) {
+  if (isPrepaid) return 'Included';
   if (cost === null) return 'Price unknown';
   return Number(cost) === 0 ? 'Free' : formatTotal(cost);
 }
 
 function describePriceChange(previousCost, cost) {
   const [before, after] = [previousCost, cost].map((amount) =>
-    amount === null ? 'unknown' : describeStopCost(amount).toLowerCase(),
+    amount === null ? 'unknown' : describeStopCost({ cost: amount }).toLowerCase(),
   );
   return `Was ${before}, now ${after}`;
 }

@@ -1,6 +1,7 @@
 import { NearMeButton } from '../../../components/NearMe';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TabScreen } from '../../../components/TabScreen';
+import { BAR_FONT_SCALE } from '../../../styles/tokens';
 import { ActivityList } from '../components/ActivityList';
 import { useGroupFilter } from '../hooks/useGroupFilter';
 
@@ -19,6 +20,7 @@ export function ActivitiesScreen({ navigation }) {
       headerControl={
         <SwitchRow
           icon="people"
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
           title="Fits my group and dates"
           subtitle={groupFilter.summary || 'Tell us who’s coming'}
           value={groupFilter.isOn}

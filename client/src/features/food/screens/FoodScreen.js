@@ -3,6 +3,7 @@ import { NearMeButton } from '../../../components/NearMe';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TabScreen } from '../../../components/TabScreen';
 import { useDeviceStore, useFilterStore } from '../../../hooks/useStores';
+import { BAR_FONT_SCALE } from '../../../styles/tokens';
 import { formatTime } from '../../../utils/formatDates';
 import { FoodList } from '../components/FoodList';
 
@@ -11,6 +12,7 @@ function OpenNowSwitch(switchProps) {
   return (
     <SwitchRow
       icon="time"
+      maxFontSizeMultiplier={BAR_FONT_SCALE}
       title="Open now"
       subtitle={`It’s ${formatTime(time)} on Kauaʻi`}
       {...switchProps}

@@ -2,14 +2,19 @@ import { Icon } from '../../../components/Icon';
 import { ThemedText } from '../../../components/ThemedText';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook } from '../../../hooks/useTheme';
-import { RADII, SPACING } from '../../../styles/tokens';
+import { BAR_FONT_SCALE, RADII, SPACING } from '../../../styles/tokens';
 
 export function SearchButton({ onPress }) {
   const styles = useStyles();
   return (
     <Touchable aria-label="Search the guide" onPress={onPress} style={styles.button}>
       <Icon name="search" color="secondary" />
-      <ThemedText color="secondary" numberOfLines={1} style={styles.text}>
+      <ThemedText
+        color="secondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={BAR_FONT_SCALE}
+        style={styles.text}
+      >
         Beaches, tours, shave ice…
       </ThemedText>
     </Touchable>

@@ -53,7 +53,12 @@ export function TripCard({ matchCount }) {
           )}
         </Row>
         <View style={styles.pitch}>
-          <ThemedText variant="header" color="onHeader" style={styles.title}>
+          <ThemedText
+            variant="header"
+            color="onHeader"
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {hasGroup
               ? describeMatchCount(matchCount, participants)
               : 'Find what all of you can do'}

@@ -20,9 +20,13 @@ const ACCEPTABLE_CHANGE_TYPES = ['priceChanged', 'memberRemoved'];
 
 function StopSummary({ evaluation }) {
   const navigation = useNavigation();
-  const { stop, place, cost, coupon } = evaluation;
+  const { stop, place, cost, coupon, isPrepaid } = evaluation;
   const Container = place ? Touchable : View;
-  const details = joinDetails([stop.providerName, coupon && `With ${coupon.code ?? 'a coupon'}`]);
+  const details = joinDetails([
+    stop.providerName,
+    isPrepaid && 'Paid at an earlier stop',
+    coupon && `With ${coupon.code ?? 'a coupon'}`,
+  ]);
   return (
     <Container
       onPress={() => navigation.navigate('PlaceDetail', { placeId: stop.placeId })}
@@ -39,7 +43,7 @@ function StopSummary({ evaluation }) {
             weight="bold"
             color={cost === '0.00' ? 'success' : 'text'}
           >
-            {describeStopCost(cost)}
+            {describeStopCost(evaluation)}
           </ThemedText>
         </Row>
         <ThemedText variant="rowTitle">{getStopName(evaluation)}</ThemedText>

@@ -70,7 +70,7 @@ function StopForm({ place, offeringId, stopId }) {
   const footer = hasGroup && evaluation && (
     <>
       <FooterFigure
-        figure={describeStopCost(evaluation.cost)}
+        figure={describeStopCost(evaluation)}
         caption={`for ${formatPeopleCount(evaluation.participants.length)}`}
       />
       <Button

@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ThemedText } from '../../../components/ThemedText';
 import { useLinks } from '../../../hooks/useLinks';
 import { createStylesHook } from '../../../hooks/useTheme';
-import { SPACING } from '../../../styles/tokens';
+import { BAR_FONT_SCALE, SPACING } from '../../../styles/tokens';
 import { createMapUrl, describeCategoryAndRegion } from '../../../utils/describePlace';
 
 function createShareText(place) {
@@ -31,7 +31,7 @@ export function PlaceTopBar({ place, isSolid }) {
         <ThemedText
           variant="rowTitle"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
           style={styles.title}
         >
           {place.name}

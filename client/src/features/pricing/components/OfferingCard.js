@@ -5,13 +5,13 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { FailureList, MeasurementLinks } from '../../../components/FailureList';
+import { IconButton } from '../../../components/IconButton';
 import { IconText } from '../../../components/IconText';
 import { Row } from '../../../components/Row';
-import { TextButton } from '../../../components/TextButton';
 import { ThemedText } from '../../../components/ThemedText';
 import { useLinks } from '../../../hooks/useLinks';
 import { createStylesHook } from '../../../hooks/useTheme';
-import { SPACING } from '../../../styles/tokens';
+import { RADII, SPACING } from '../../../styles/tokens';
 import { GroupTotal } from './GroupTotal';
 import { OfferingFacts } from './OfferingFacts';
 
@@ -21,6 +21,10 @@ export function OfferingCard({ comparison }) {
   const navigation = useNavigation();
   const { openWebPage } = useLinks();
   const { option, offering, quote, failures, runsDuringTrip, isMatch, isBest } = comparison;
+
+  function handleAddToTrip() {
+    navigation.navigate('StopForm', { placeId: offering.placeId, offeringId: offering.id });
+  }
 
   return (
     <Card style={[styles.card, isBest && styles.bestCard]}>
@@ -43,31 +47,40 @@ export function OfferingCard({ comparison }) {
           <MeasurementLinks failures={failures} />
         </View>
       )}
-      <GroupTotal offering={offering} quote={failures.every(isMeasurementNeeded) ? quote : null} />
-      <Row isSpread>
-        <TextButton
-          label="Add to trip"
-          icon="calendar-outline"
-          aria-label={`Add to trip: ${offering.providerName}`}
-          onPress={() =>
-            navigation.navigate('StopForm', { placeId: offering.placeId, offeringId: offering.id })
-          }
-        />
-        <Button
-          label="Book"
-          aria-label={`Book with ${offering.providerName}`}
-          variant={isBest ? 'accent' : 'subtle'}
-          onPress={() => openWebPage(offering.bookingUrl)}
-          style={styles.book}
-        />
-      </Row>
+      {failures.every(isMeasurementNeeded) && (
+        <Row>
+          <GroupTotal offering={offering} quote={quote} />
+          <View style={styles.buttons}>
+            <IconButton
+              icon="calendar-outline"
+              label={`Add to trip: ${offering.providerName}`}
+              color="primary"
+              fill="subtle"
+              onPress={handleAddToTrip}
+              style={styles.addButton}
+            />
+            <Button
+              label="Book"
+              aria-label={`Book with ${offering.providerName}`}
+              variant={isBest ? 'accent' : 'subtle'}
+              onPress={() => openWebPage(offering.bookingUrl)}
+            />
+          </View>
+        </Row>
+      )}
     </Card>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { borderWidth: 2, borderColor: colors.card },
+  card: {
+    paddingVertical: SPACING.lg - 2,
+    paddingHorizontal: SPACING.lg - 2,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
   bestCard: { borderColor: colors.success },
   obstacles: { gap: SPACING.xs },
-  book: { minWidth: 96 },
+  buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
+  addButton: { width: 48, borderRadius: RADII.control },
 }));

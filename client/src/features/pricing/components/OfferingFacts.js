@@ -61,6 +61,6 @@ export function OfferingFacts({ option }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { minWidth: '30%' },
+  figure: { minWidth: '30%', paddingRight: SPACING.sm },
   lines: { gap: SPACING.xs },
 });

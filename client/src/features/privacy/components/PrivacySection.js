@@ -9,7 +9,7 @@ const PRIVACY_PARAGRAPHS = [
 ];
 
 const CREDIT_PARAGRAPHS = [
-  'Place locations: USGS Geographic Names, Hawaiʻi DLNR Nā Ala Hele, USDA and Wikipedia. Coastline © OpenStreetMap contributors.',
+  'Place locations: USGS Geographic Names, Hawaiʻi DLNR Nā Ala Hele and Wikipedia. Coastline © OpenStreetMap contributors.',
   'Guide text marked “Not checked on site” was written by an AI model. Follow signs and lifeguards first.',
   'Typeface: Source Sans 3 (SIL Open Font License). Icons: Ionicons (MIT License).',
 ];

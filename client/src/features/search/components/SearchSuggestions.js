@@ -43,7 +43,12 @@ export function SearchSuggestions({ onSelect }) {
             {topics.map((query) => (
               <Touchable key={query} onPress={() => onSelect(query)} style={styles.tile}>
                 <SceneImage scene={SCENES_BY_QUERY[query]} style={styles.picture} />
-                <ThemedText variant="secondary" weight="semibold" style={styles.label}>
+                <ThemedText
+                  variant="secondary"
+                  weight="semibold"
+                  maxFontSizeMultiplier={1.4}
+                  style={styles.label}
+                >
                   {query}
                 </ThemedText>
               </Touchable>
@@ -73,7 +78,7 @@ export function SearchSuggestions({ onSelect }) {
 const useStyles = createStylesHook((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     borderRadius: RADII.control,
     backgroundColor: colors.card,
     overflow: 'hidden',
