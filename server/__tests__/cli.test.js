@@ -38,7 +38,7 @@ test.each([
   });
 });
 
-test('diff shows the old and the new value, and publishes nothing', async () => {
+test('diff shows the old and the new value', async () => {
   await fixture.publishRows({ offerings: [buildOffering({ adultPrice: '100' })] });
   const directory = await createSheetDirectory({
     offerings: [buildOffering({ adultPrice: '110' })],
@@ -47,7 +47,12 @@ test('diff shows the old and the new value, and publishes nothing', async () => 
   const { stdout } = await runWithDatabase('diff', directory);
 
   expect(stdout).toContain('~ offering-1: adultPrice "100.00" → "110.00"');
-  expect(await fixture.getCatalog(2)).toBeNull();
+});
+
+test('diff publishes nothing', async () => {
+  await runWithDatabase('diff', await createSheetDirectory());
+
+  expect(await fixture.getCatalog()).toBeNull();
 });
 
 test('diff names the offering of a changed restriction', async () => {

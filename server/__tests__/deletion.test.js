@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { postDeletion } from '../../test/support/api.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
+import { holdLock, waitForBlockedQueries } from './support/locks.js';
 import { setUpServerFixture } from './support/serverFixture.js';
 
 const fixture = setUpServerFixture();
@@ -77,18 +78,13 @@ describe('rate limit', () => {
 
 test('finishes a request in progress before it shuts down', async () => {
   const server = await fixture.startServer();
-  const lockClient = await fixture.pool.connect();
-  await lockClient.query('BEGIN; LOCK TABLE deletion_requests');
+  const releaseLock = await holdLock(fixture.pool, 'LOCK TABLE deletion_requests');
   const pendingStatus = requestStatus(server);
-  await waitUntil(async () => {
-    const statement = `SELECT 1 FROM pg_stat_activity
-      WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-    return (await fixture.database.query(statement)).length > 0;
-  });
+  await waitForBlockedQueries(fixture.database, { tableName: 'deletion_requests', count: 1 });
 
   const exit = server.stop();
   await waitUntil(() => server.output.stdout.includes('Shutting down'));
-  lockClient.release(true);
+  releaseLock();
 
   expect(await pendingStatus).toBe(200);
   expect((await exit).exitCode).toBe(0);

@@ -16,11 +16,15 @@ async function readMetadata(photo, { isThumbnail } = {}) {
   return sharp(bytes).metadata();
 }
 
-test('resizes a photo to an image and a thumbnail', async () => {
+test.each([
+  ['image', 1600],
+  ['thumbnail', 640],
+])('resizes the %s to %i pixels', async (variant, width) => {
   const photo = await publishPhoto(createImage({ width: 3200, height: 1600 }).jpeg().toBuffer());
 
-  expect(await readMetadata(photo)).toMatchObject({ format: 'webp', width: 1600, height: 800 });
-  expect(await readMetadata(photo, { isThumbnail: true })).toMatchObject({ width: 640 });
+  const metadata = await readMetadata(photo, { isThumbnail: variant === 'thumbnail' });
+
+  expect(metadata).toMatchObject({ format: 'webp', width, height: width / 2 });
 });
 
 test('strips the metadata', async () => {

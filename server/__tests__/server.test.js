@@ -94,7 +94,7 @@ describe('catalog', () => {
 });
 
 describe('photos', () => {
-  test.each(['url', 'thumbnailUrl'])('serves the %s to be cached for good', async (field) => {
+  test.each(['url', 'thumbnailUrl'])('serves the %s as immutable', async (field) => {
     await fixture.publishPath(await createPhotoSheets(await createImage().jpeg().toBuffer()));
     const server = await fixture.startServer();
     const { photos } = await fetchJson(`${server.url}/catalog`);
@@ -107,7 +107,7 @@ describe('photos', () => {
     });
   });
 
-  test('does not let a 404 be cached for good', async () => {
+  test('sends no cache-control header with a 404', async () => {
     const server = await fixture.startServer();
 
     const response = await fetch(`${server.url}/photos/${'0'.repeat(64)}.webp`);

@@ -2,26 +2,14 @@ import { buildPlace } from '../../test/builders/index.js';
 import { spawnCatalogCommand } from '../../test/support/processes.js';
 import { createSheetDirectory } from '../../test/support/sheets.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
+import { holdLock, waitForBlockedQueries } from './support/locks.js';
 import { createImage, createPhotoSheets } from './support/photos.js';
 import { setUpPublishingFixture } from './support/publishingFixture.js';
 
 const fixture = setUpPublishingFixture();
 
-/** Holds a lock until the returned function is called, which pauses a publish at a known point. */
-async function holdLock(statement) {
-  const client = await fixture.pool.connect();
-  await client.query(`BEGIN; ${statement}`);
-  return () => client.release(true);
-}
-
-function waitForBlockedBackends(count) {
-  return waitUntil(async () => {
-    const rows = await fixture.database.query(
-      `SELECT pid FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%catalog_versions%'`,
-    );
-    return rows.length === count && rows;
-  });
+function waitForBlockedPublishes(count) {
+  return waitForBlockedQueries(fixture.database, { tableName: 'catalog_versions', count });
 }
 
 function spawnPublish(directory) {
@@ -41,9 +29,9 @@ describe('a publish that is interrupted after its last write', () => {
       CREATE FUNCTION pause() RETURNS trigger LANGUAGE plpgsql
         AS 'BEGIN PERFORM pg_advisory_xact_lock(1); RETURN NULL; END';
       CREATE TRIGGER pause AFTER INSERT ON catalog_versions EXECUTE FUNCTION pause()`);
-    releaseLock = await holdLock('SELECT pg_advisory_xact_lock(1)');
+    releaseLock = await holdLock(fixture.pool, 'SELECT pg_advisory_xact_lock(1)');
     command = spawnPublish(await createPhotoSheets(await createImage().jpeg().toBuffer()));
-    [{ pid: backendPid }] = await waitForBlockedBackends(1);
+    [{ pid: backendPid }] = await waitForBlockedPublishes(1);
   });
 
   async function waitForBackendExit() {
@@ -76,9 +64,9 @@ test('two publishes at once get distinct versions', async () => {
   const directories = await Promise.all(
     ['First', 'Second'].map((name) => createSheetDirectory({ places: [buildPlace({ name })] })),
   );
-  const releaseLock = await holdLock('LOCK TABLE catalog_versions IN EXCLUSIVE MODE');
+  const releaseLock = await holdLock(fixture.pool, 'LOCK TABLE catalog_versions IN EXCLUSIVE MODE');
   const commands = directories.map(spawnPublish);
-  await waitForBlockedBackends(2);
+  await waitForBlockedPublishes(2);
 
   releaseLock();
   const results = await Promise.all(commands.map((command) => command.exit));

@@ -1,29 +1,17 @@
-import { buildRssFeed, createChecker, startSite, stopSites } from './testSites.js';
+import { buildRssFeed, checkFeedVersions, stopSites } from './testSites.js';
 
 const ROAD_ITEM = '<guid>road</guid><title>Road reopens</title>';
 const CAFE_ITEM = '<guid>cafe</guid><title>New café</title>';
 
 afterEach(stopSites);
 
-/** Serves each of `versions` for one check, and returns the last report. */
-async function checkVersions(...versions) {
-  const site = await startSite();
-  const runCheck = createChecker({ feedUrls: [`${site.url}/feed`] });
-  let report;
-  for (const version of versions) {
-    site.routes['/feed'] = version;
-    report = await runCheck();
-  }
-  return report;
-}
-
 async function listNewEntries(...versions) {
-  const { updatedFeeds } = await checkVersions(...versions);
+  const { updatedFeeds } = await checkFeedVersions(...versions);
   return updatedFeeds.flatMap((feed) => feed.entries);
 }
 
 test('stores the entries of a feed without reporting them on the first check', async () => {
-  const report = await checkVersions(buildRssFeed(ROAD_ITEM));
+  const report = await checkFeedVersions(buildRssFeed(ROAD_ITEM));
 
   expect(report).toMatchObject({ feedCount: 1, firstCheckCount: 1, updatedFeeds: [] });
 });
@@ -89,7 +77,7 @@ test('does not report an entry that leaves the feed and returns', async () => {
 });
 
 test('reports a response that is not a feed as unreadable', async () => {
-  const { failures } = await checkVersions('<html><body>Please sign in</body></html>');
+  const { failures } = await checkFeedVersions('<html><body>Please sign in</body></html>');
 
   expect(failures).toMatchObject([{ kind: 'unreadable', message: 'Not an RSS or Atom feed' }]);
 });

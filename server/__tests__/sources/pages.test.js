@@ -1,22 +1,17 @@
 import { buildPlace } from '../../../test/builders/index.js';
-import { checkUrls, createChecker, respondWith, startSite, stopSites } from './testSites.js';
+import {
+  checkPageVersions,
+  checkUrls,
+  createChecker,
+  respondWith,
+  startSite,
+  stopSites,
+} from './testSites.js';
 
 afterEach(stopSites);
 
-/** Serves each of `versions` for one check, and returns the last report. */
-async function checkVersions(...versions) {
-  const site = await startSite();
-  const runCheck = createChecker({ pageUrls: [`${site.url}/tour`] });
-  let report;
-  for (const version of versions) {
-    site.routes['/tour'] = version;
-    report = await runCheck();
-  }
-  return report;
-}
-
 async function getDiff(...versions) {
-  const { changedPages } = await checkVersions(...versions);
+  const { changedPages } = await checkPageVersions(...versions);
   return changedPages.flatMap((page) => page.diff);
 }
 
@@ -25,7 +20,7 @@ function buildParagraphs(prefix, count) {
 }
 
 test('stores a page without reporting it on the first check', async () => {
-  const report = await checkVersions('<p>Adults $89</p>');
+  const report = await checkPageVersions('<p>Adults $89</p>');
 
   expect(report).toMatchObject({ pageCount: 1, firstCheckCount: 1, changedPages: [] });
 });
@@ -69,7 +64,7 @@ test('ignores changes to markup, scripts, styles, navigation and whitespace', as
 });
 
 test('shortens the diff of a rewritten page to six removed and six added lines', async () => {
-  const { changedPages } = await checkVersions(
+  const { changedPages } = await checkPageVersions(
     buildParagraphs('Old', 2000),
     buildParagraphs('New', 2000),
   );
@@ -101,13 +96,13 @@ test.each([
 });
 
 test('reads a page with very deeply nested elements', async () => {
-  const report = await checkVersions(`<p>Open</p>${'<div>'.repeat(20_000)}`);
+  const report = await checkPageVersions(`<p>Open</p>${'<div>'.repeat(20_000)}`);
 
   expect(report).toMatchObject({ firstCheckCount: 1, failures: [] });
 });
 
 test('reports a page with over 50,000 elements as unreadable', async () => {
-  const { failures } = await checkVersions('<div>'.repeat(50_001));
+  const { failures } = await checkPageVersions('<div>'.repeat(50_001));
 
   expect(failures).toMatchObject([{ message: 'The HTML has more than 50000 elements' }]);
 });

@@ -64,3 +64,23 @@ export function createChecker({ pageUrls = [], places = [], feedUrls = [], limit
 export function checkUrls(pageUrls, limits) {
   return createChecker({ pageUrls, limits })();
 }
+
+/** Serves each of `versions` for one check, and returns the last report. */
+async function checkVersions(urlsOption, versions) {
+  const site = await startSite();
+  const runCheck = createChecker({ [urlsOption]: [`${site.url}/source`] });
+  let report;
+  for (const version of versions) {
+    site.routes['/source'] = version;
+    report = await runCheck();
+  }
+  return report;
+}
+
+export function checkPageVersions(...versions) {
+  return checkVersions('pageUrls', versions);
+}
+
+export function checkFeedVersions(...versions) {
+  return checkVersions('feedUrls', versions);
+}
