@@ -22,6 +22,12 @@ describe('startup', () => {
     await expect(starting).rejects.toThrow(/Cannot connect to PostgreSQL.*does not exist/);
   });
 
+  test('explains a password that is not percent-encoded', async () => {
+    const starting = fixture.startServer({ databaseUrl: 'postgres://noa:a#b@127.0.0.1/kakou' });
+
+    await expect(starting).rejects.toThrow('Percent-encode');
+  });
+
   test('lets two processes migrate an empty database at once', async () => {
     const database = await createTestDatabase();
     try {

@@ -4,6 +4,7 @@ import pg from 'pg';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const CONNECTION_TIMEOUT_MS = 3000;
+const INVALID_URL_MESSAGE = 'the URL is malformed. Percent-encode any #, / or ? in the password';
 
 /** Node reports a refused connection to `localhost` as an AggregateError without a message. */
 export function describeDatabaseError(error) {
@@ -36,7 +37,8 @@ async function connectClient(config, onConnectionError) {
     await client.connect();
     return client;
   } catch (error) {
-    const cause = describeDatabaseError(error);
+    const cause =
+      error.code === 'ERR_INVALID_URL' ? INVALID_URL_MESSAGE : describeDatabaseError(error);
     throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${cause}`, { cause: error });
   }
 }
