@@ -12,6 +12,18 @@ export async function queryDatabase(databaseUrl, text, values) {
   }
 }
 
+/** WITH (FORCE) fails on an autovacuum worker, which only a superuser may terminate. */
+async function dropDatabase(adminUrl, name) {
+  await queryDatabase(adminUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await queryDatabase(
+    adminUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = $1 AND usename = current_user`,
+    [name],
+  );
+  await queryDatabase(adminUrl, `DROP DATABASE ${name}`);
+}
+
 /** Creates an empty database on the server at TEST_DATABASE_URL. Returns `{ url, query, drop }`. */
 export async function createTestDatabase() {
   const adminUrl = process.env.TEST_DATABASE_URL;
@@ -34,6 +46,6 @@ export async function createTestDatabase() {
   return {
     url: url.href,
     query: (text, values) => queryDatabase(url.href, text, values),
-    drop: () => queryDatabase(adminUrl, `DROP DATABASE ${name} WITH (FORCE)`),
+    drop: () => dropDatabase(adminUrl, name),
   };
 }
