@@ -6,8 +6,9 @@ export function getRowKey(row) {
   return row.id ?? row.placeId ?? row.offeringId ?? row.url;
 }
 
+/** Omits null fields: a version published before the schema gained a field does not have it. */
 function serializeRow(row) {
-  return JSON.stringify({ ...row, updatedAt: undefined });
+  return JSON.stringify({ ...row, updatedAt: null }, (key, value) => value ?? undefined);
 }
 
 function getRows(content, sheetName) {

@@ -49,7 +49,7 @@ function labelRow(row) {
 
 function describeChange({ before, after }) {
   return listFields(after)
-    .filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]))
+    .filter((field) => JSON.stringify(before[field] ?? null) !== JSON.stringify(after[field]))
     .map((field) => {
       const values = dropCommonPrefix(before[field] ?? null, after[field]).map(formatValue);
       return `  ~ ${labelRow(after)}: ${field} ${values.join(' → ')}`;
