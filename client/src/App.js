@@ -22,10 +22,15 @@ const FONT_FILES = {
 
 /** `services` holds everything that touches the device or the network. */
 export function App({ services }) {
+  function handleError(error) {
+    services.errorReporter.reportError(error);
+    services.splashScreen.hide();
+  }
+
   return (
     <GestureHandlerRootView>
       <ServicesContext value={services}>
-        <ErrorBoundary onError={services.errorReporter.reportError}>
+        <ErrorBoundary onError={handleError}>
           <AppContent services={services} />
         </ErrorBoundary>
       </ServicesContext>
@@ -40,11 +45,14 @@ function AppContent({ services }) {
     const fontsLoaded = loadAsync(FONT_FILES).catch(services.errorReporter.reportError);
     Promise.all([createStores(services), fontsLoaded])
       .then(([createdStores]) => setStartup({ stores: createdStores }))
-      .catch((startupError) => setStartup({ error: startupError }))
-      .finally(() => services.splashScreen.hide());
+      .catch((startupError) => setStartup({ error: startupError }));
   }, [services]);
 
   useEffect(() => stores && startStores(stores, services), [stores, services]);
+
+  useEffect(() => {
+    if (stores) services.splashScreen.hide();
+  }, [stores, services]);
 
   if (error) throw error;
   if (!stores) return null;

@@ -19,6 +19,16 @@ test('a day pass is charged once for the stops of one day', () => {
   expect(listCosts()).toEqual(['15.00', '0.00']);
 });
 
+test('a stop that an earlier day pass now covers does not count as changed', () => {
+  const plannedTotal = '15.00';
+  const stops = [
+    buildStop({ plannedTotal }),
+    buildStop({ id: 'earlier', time: '07:00', plannedTotal }),
+  ];
+
+  expect(listPlanStops({ catalog, members, stops }).flatMap(({ changes }) => changes)).toEqual([]);
+});
+
 test('a day pass is charged again on another day', () => {
   expect(listCosts({ date: '2030-06-03' })).toEqual(['15.00', '15.00']);
 });

@@ -5,6 +5,7 @@ import {
   selectActivities,
   selectFoodPlaces,
   sortByDistance,
+  sortByName,
 } from '@kakou/core';
 import {
   buildCatalogIndex,
@@ -18,13 +19,19 @@ import {
 
 const listIds = (places) => places.map((place) => place.id);
 
-test('places are sorted by name, ignoring case, ʻokina and kahakō', () => {
+test('sortByName ignores case, ʻokina and kahakō', () => {
   const names = ['Wailua', 'ʻŌpaekaʻa', 'poke bar', 'ʻAnini', 'Kōloa'];
   const { places } = buildCatalogIndex({
     places: names.map((name) => buildPlace({ id: name, name })),
   });
 
-  expect(listIds(places)).toEqual(['ʻAnini', 'Kōloa', 'ʻŌpaekaʻa', 'poke bar', 'Wailua']);
+  expect(listIds(sortByName(places))).toEqual([
+    'ʻAnini',
+    'Kōloa',
+    'ʻŌpaekaʻa',
+    'poke bar',
+    'Wailua',
+  ]);
 });
 
 describe('selectActivities', () => {

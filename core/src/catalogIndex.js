@@ -1,5 +1,4 @@
 import { mergeRestrictions } from './eligibility.js';
-import { compareStrings, normalizeText } from './text.js';
 
 const NO_ROWS = Object.freeze([]);
 
@@ -22,13 +21,6 @@ function createRowLookup(rows, keyField) {
   };
 }
 
-function sortByName(places) {
-  return places
-    .map((place) => ({ place, sortKey: normalizeText(place.name) }))
-    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
-    .map(({ place }) => place);
-}
-
 /** Keeps the rows that cover the whole place, and those that name `offering`. */
 export function selectApplicableRows(rows, offering) {
   if (rows.length === 0) return rows;
@@ -37,11 +29,11 @@ export function selectApplicableRows(rows, offering) {
 
 /**
  * Builds the look-up tables for one catalog. Permanently closed places are left out of
- * `places`, `activities`, `foodPlaces` (each sorted by name) and `getPlace`.
+ * `places`, `activities`, `foodPlaces` (each in the curator's order) and `getPlace`.
  * Each `get…(id)` for a collection returns that id's rows, or an empty array.
  */
 export function createCatalogIndex(catalog) {
-  const places = sortByName(catalog.places.filter(({ status }) => status !== 'permanentlyClosed'));
+  const places = catalog.places.filter(({ status }) => status !== 'permanentlyClosed');
   const placesById = new Map(places.map((place) => [place.id, place]));
   const offeringsById = new Map(catalog.offerings.map((offering) => [offering.id, offering]));
   const getOfferings = createRowLookup(catalog.offerings, 'placeId');

@@ -26,3 +26,27 @@ export const MAX_NOTE_LENGTH = 500;
 
 /** Largest `GET /catalog` body, uncompressed, that the app accepts. */
 export const MAX_CATALOG_BYTES = 32 * 1024 * 1024;
+
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];

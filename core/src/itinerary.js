@@ -55,7 +55,7 @@ function summarizeCosts(evaluations) {
 
 /**
  * Returns `{ days, total, unknownCostCount, changedStopCount }` for the stored `stops`, none of
- * which is dropped. A day is `{ date, isInTrip, stops, total, unknownCostCount }`; its stops (see
+ * which is dropped. A day has the same three figures, `date`, `isInTrip` and `stops`; these (see
  * evaluateStop) are in time order, untimed ones last. With a null `trip`, no stop is outside it.
  */
 export function evaluateItinerary(catalogIndex, { stops, members, trip, today }) {
@@ -74,15 +74,21 @@ export function evaluateItinerary(catalogIndex, { stops, members, trip, today })
         }),
       );
     }
-    return { date: day.date, isInTrip, stops: evaluations, ...summarizeCosts(evaluations) };
+    const changedStopCount = evaluations.filter(({ changes }) => changes.length > 0).length;
+    return {
+      date: day.date,
+      isInTrip,
+      stops: evaluations,
+      changedStopCount,
+      ...summarizeCosts(evaluations),
+    };
   });
 
-  const evaluations = days.flatMap((day) => day.stops);
-  addOverlapWarnings(evaluations);
+  addOverlapWarnings(days.flatMap((day) => day.stops));
   return {
     days,
     total: sumAmounts(days.map((day) => day.total)),
     unknownCostCount: days.reduce((count, day) => count + day.unknownCostCount, 0),
-    changedStopCount: evaluations.filter(({ changes }) => changes.length > 0).length,
+    changedStopCount: days.reduce((count, day) => count + day.changedStopCount, 0),
   };
 }

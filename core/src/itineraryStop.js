@@ -38,17 +38,22 @@ function listPayingMembers({ offering, participants, earlierStops }) {
   );
 }
 
-function calculateCost(catalogIndex, { stop, place, option, participants, payingMembers, today }) {
-  // What a past stop cost does not follow today's prices and coupons.
-  if (stop.date < today && stop.plannedTotal != null) {
-    return { total: stop.plannedTotal, coupon: null };
-  }
+function calculateCost(catalogIndex, { stop, place, option, members, today }) {
   const { offering } = option;
   if (!offering) return isFreeActivity(place, [option]) ? NO_COST : UNKNOWN_COST;
-  if (participants.length === 0) return UNKNOWN_COST;
-  if (payingMembers.length === 0) return NO_COST;
-  const booking = { offering, members: payingMembers, today, visitDate: stop.date };
-  return calculateQuote(catalogIndex, booking);
+  if (members.length === 0) return NO_COST;
+  return calculateQuote(catalogIndex, { offering, members, today, visitDate: stop.date });
+}
+
+/** Returns what the stop costs its participants by itself, without a day pass from another stop. */
+function calculateOwnCost(catalogIndex, visit) {
+  const { stop, option, members, today } = visit;
+  // What a past stop cost does not follow today's prices and coupons.
+  if (stop.date < today && stop.plannedTotal != null)
+    return { total: stop.plannedTotal, coupon: null };
+  return option.offering && members.length === 0
+    ? UNKNOWN_COST
+    : calculateCost(catalogIndex, visit);
 }
 
 function calculateEndTime(stop, offering) {
@@ -67,6 +72,7 @@ function listAdvisoryWarnings(catalogIndex, { placeId, day }) {
  * `{ stop, place, offering, participants, endTime, cost, coupon, isPrepaid, changes, warnings }`.
  * `day` is the day record (see createDay) of `stop.date`, and `earlierStops` are that day's
  * evaluations so far. `isPrepaid` means that their day pass covers every participant.
+ * `ownCost`, the cost without that day pass, is what `stop.plannedTotal` is compared with.
  */
 export function evaluateStop(
   catalogIndex,
@@ -79,13 +85,17 @@ export function evaluateStop(
   const payingMembers = listPayingMembers({ offering, participants, earlierStops });
   const isPrepaid = participants.length > 0 && payingMembers.length === 0;
   const listingChange = findListingChange(catalogIndex, { stop, place, offering });
-  const { total: cost, coupon } = listingChange
-    ? UNKNOWN_COST
-    : calculateCost(catalogIndex, { stop, place, option, participants, payingMembers, today });
+  const visit = { stop, place, option, members: participants, today };
+  const ownQuote = listingChange ? UNKNOWN_COST : calculateOwnCost(catalogIndex, visit);
+  const ownCost = ownQuote.total;
+  const { total: cost, coupon } =
+    payingMembers.length < participants.length
+      ? calculateCost(catalogIndex, { ...visit, members: payingMembers })
+      : ownQuote;
 
   // Without a listing or a participant there is no price to compare, and another change says why.
   const isPriceComparable = !listingChange && participants.length > 0 && stop.date >= today;
-  const hasNewPrice = isPriceComparable && cost !== stop.plannedTotal;
+  const hasNewPrice = isPriceComparable && ownCost !== stop.plannedTotal;
   const changes = [
     listingChange,
     isOutsideTrip && { type: 'outsideTrip' },
@@ -104,6 +114,7 @@ export function evaluateStop(
     participants,
     endTime,
     cost,
+    ownCost,
     coupon,
     isPrepaid,
     changes,

@@ -47,11 +47,11 @@ export function findOpenPeriod(catalogIndex, placeId, { time, day, previousDay }
 
 /** Follows adjoining periods; returns null if the place stays open for the next 24 hours. */
 function findClosingTime(catalogIndex, placeId, moment, openPeriod) {
-  const horizon = `${shiftDate(moment.day.date, 1)} ${moment.time}`;
+  const maxClosingTime = `${shiftDate(moment.day.date, 1)} ${moment.time}`;
   let { period, day } = openPeriod;
   for (;;) {
     const closingDate = endsNextDay(period) ? shiftDate(day.date, 1) : day.date;
-    if (`${closingDate} ${period.closesAt}` > horizon) return null;
+    if (`${closingDate} ${period.closesAt}` > maxClosingTime) return null;
     const next = findOpenPeriod(catalogIndex, placeId, createMoment(closingDate, period.closesAt));
     if (!next) return period.closesAt;
     ({ period, day } = next);

@@ -14,7 +14,7 @@ function listIndexTerms(text) {
   return splitWords(normalizeText(text).replace(/\bna ?pali\b/g, 'na pali napali'));
 }
 
-/** Builds the search index of a catalog on first use. Call it early to keep typing instant. */
+/** Builds the search index of a catalog on first use. */
 export function prepareSearchIndex(catalogIndex) {
   if (!searchIndexes.has(catalogIndex)) {
     const searchIndex = new MiniSearch({

@@ -10,3 +10,10 @@ export function compareStrings(first, second) {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+export function sortByName(places) {
+  return places
+    .map((place) => ({ place, sortKey: normalizeText(place.name) }))
+    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
+    .map(({ place }) => place);
+}

@@ -47,6 +47,7 @@ export function createBrowserServices({ serverUrl }) {
       openSettings: () => window.alert('A phone would open its settings.'),
     },
     location: { getPosition: async () => ({ status: 'found', position: LIHUE_AIRPORT }) },
+    screenReader: { subscribe: () => () => undefined },
     secureStorage: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

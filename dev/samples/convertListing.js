@@ -56,7 +56,7 @@ function convertPlace(listing, today) {
     ),
     photos: listing.photoScenes?.map((scene) => {
       const url = `/photos/${scene}.webp`;
-      return { placeId, url, thumbnailUrl: url, credit: 'Kākou illustration' };
+      return { placeId, url, thumbnailUrl: url, credit: 'Kākou' };
     }),
     videos: listing.videos?.map(addPlaceId),
     openingHours: listing.openingHours?.map(addPlaceId),

@@ -14,17 +14,17 @@ for (const [sceneName, openScene] of Object.entries(SCENES)) {
     }
 
     await openScene(app);
-    for (const [sizeName, size] of Object.entries(SIZES)) {
-      await page.setViewportSize(size);
-      for (const colorScheme of ['light', 'dark']) {
-        await page.emulateMedia({ colorScheme });
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      for (const [sizeName, size] of Object.entries(SIZES)) {
+        await page.setViewportSize(size);
         await saveScreenshot(`${sizeName}-${colorScheme}`);
       }
     }
 
     // Taller than a phone, to show what scrolls.
     await page.setViewportSize({ width: 320, height: 1400 });
-    await page.emulateMedia({ colorScheme: 'light' });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await scaleText(page, 2);
     await saveScreenshot('320-large-text');

@@ -26,7 +26,7 @@ export function createFakeDatabaseService() {
     return {
       getAllAsync: async (...query) => listRows(...query),
       getFirstAsync: async (...query) => listRows(...query)[0] ?? null,
-      closeAsync: async () => undefined,
+
       async execAsync(sql) {
         if (!sql.startsWith('PRAGMA')) assertWritable();
         files.get(fileName).exec(sql);

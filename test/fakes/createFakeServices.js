@@ -85,6 +85,7 @@ export function createFakeServices({
   const clock = createFakeClock(now);
   const connectivity = createFakeConnectivity();
   const foreground = createEmitter();
+  const screenReader = createEmitter();
   let uuidCount = 0;
 
   return {
@@ -109,6 +110,7 @@ export function createFakeServices({
       openSettings: jest.fn(),
     },
     location: { getPosition: jest.fn(async () => ({ status: 'denied' })) },
+    screenReader: { subscribe: screenReader.addListener, setIsOn: screenReader.emitEvent },
     sharing: { shareText: jest.fn() },
     splashScreen: { hide: jest.fn() },
     DatePicker: FakeDatePicker,

@@ -1,5 +1,5 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { BILLING_TIMEOUT_MS } from '../../src/stores/billingTimeout';
+import { TIMEOUT_MS } from '../../src/utils/applyTimeout';
 import {
   advanceTime,
   closeApp,
@@ -128,7 +128,7 @@ describe('a failed purchase', () => {
     billing.setStoreStatus('unresponsive');
 
     const outcome = store.getState().buyPass();
-    await advanceTime(services, BILLING_TIMEOUT_MS);
+    await advanceTime(services, TIMEOUT_MS);
 
     expect(await outcome).toBe('error');
   });
@@ -156,7 +156,7 @@ describe('double charges', () => {
   test('the payment sheet has no timeout', async () => {
     buyWithOutcome('unanswered');
 
-    await advanceTime(services, 100 * BILLING_TIMEOUT_MS);
+    await advanceTime(services, 100 * TIMEOUT_MS);
 
     expect(store.getState().purchaseStatus).toBe('buying');
   });

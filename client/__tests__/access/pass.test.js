@@ -1,5 +1,5 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { BILLING_TIMEOUT_MS } from '../../src/stores/billingTimeout';
+import { TIMEOUT_MS } from '../../src/utils/applyTimeout';
 import {
   advanceTime,
   closeApp,
@@ -145,7 +145,7 @@ describe('restorePurchases', () => {
 
     const outcome = store.getState().restorePurchases();
     expect(store.getState().purchaseStatus).toBe('restoring');
-    await advanceTime(services, BILLING_TIMEOUT_MS);
+    await advanceTime(services, TIMEOUT_MS);
 
     expect(await outcome).toBe('error');
     expect(store.getState().purchaseStatus).toBe('idle');
@@ -153,7 +153,7 @@ describe('restorePurchases', () => {
 
   test('counts a response that arrives after the timeout', async () => {
     const purchases = [billing.addPurchase()];
-    const delayMs = 2 * BILLING_TIMEOUT_MS;
+    const delayMs = 2 * TIMEOUT_MS;
     billing.restore = () => new Promise((resolve) => setTimeout(resolve, delayMs, purchases));
 
     store.getState().restorePurchases();
@@ -212,7 +212,7 @@ describe('loadProduct', () => {
     billing.setProductStatus('unresponsive');
 
     store.getState().loadProduct();
-    await advanceTime(services, BILLING_TIMEOUT_MS - 1);
+    await advanceTime(services, TIMEOUT_MS - 1);
     expect(store.getState().product.status).toBe('loading');
     await advanceTime(services, 1);
 

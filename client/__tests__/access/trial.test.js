@@ -31,7 +31,7 @@ describe('first launch', () => {
       trialStartedAt: NOW,
       passExpiresAt: null,
       access: { kind: 'trial', endsAt: getTimeAfterDays(1) },
-      isFirstLaunch: true,
+      needsWelcome: true,
     });
   });
 
@@ -47,7 +47,7 @@ describe('first launch', () => {
 
     const store = await launchAccessStore(services);
 
-    expect(store.getState().isFirstLaunch).toBe(true);
+    expect(store.getState().needsWelcome).toBe(true);
   });
 
   test('ends with completeWelcome, also after a restart', async () => {
@@ -55,8 +55,8 @@ describe('first launch', () => {
 
     await store.getState().completeWelcome();
 
-    expect(store.getState().isFirstLaunch).toBe(false);
-    expect((await launchAccessStore(services)).getState().isFirstLaunch).toBe(false);
+    expect(store.getState().needsWelcome).toBe(false);
+    expect((await launchAccessStore(services)).getState().needsWelcome).toBe(false);
   });
 
   test('does not wait for an app store that never responds', async () => {
@@ -114,7 +114,7 @@ describe('reinstall', () => {
       installId,
       trialStartedAt: NOW,
       access: { kind: 'expired' },
-      isFirstLaunch: false,
+      needsWelcome: false,
     });
   });
 
@@ -162,7 +162,7 @@ describe('a secure storage read error', () => {
 
     const store = await launchAccessStore(services);
 
-    expect(store.getState().isFirstLaunch).toBe(false);
+    expect(store.getState().needsWelcome).toBe(false);
   });
 
   test('leaves the secure copy intact, so that it wins on the next launch', async () => {

@@ -36,15 +36,15 @@ function queryRowText(text) {
 }
 
 describe('the list', () => {
-  test('holds activities by name, without food and permanently closed places', async () => {
+  test('holds activities in the curator’s order, without food and permanently closed places', async () => {
     const closedPier = buildPlace({ id: 'pier', name: 'Old Pier', status: 'permanentlyClosed' });
     await launchActivities({
       catalog: { places: [buildPlace(), closedPier, buildFoodPlace({ id: 'diner' }), BEACH] },
     });
 
     expect(screen.getAllByText(/^(Reef Cruise|Old Pier|Corner Diner|Calm Beach)$/)).toEqual([
-      screen.getByText('Calm Beach'),
       screen.getByText('Reef Cruise'),
+      screen.getByText('Calm Beach'),
     ]);
     expect(screen.getByText('2 activities')).toBeOnTheScreen();
   });

@@ -34,14 +34,14 @@ describe('the chips', () => {
 
   beforeEach(() => openFood({ places }));
 
-  test('start with every listed place, sorted by name', () => {
-    expect(listShownNames(places)).toEqual(['Basil House', 'ʻOno Grill', 'Wok Stop']);
+  test('start with every listed place, in the curator’s order', () => {
+    expect(listShownNames(places)).toEqual(['Wok Stop', 'ʻOno Grill', 'Basil House']);
     expect(screen.getByText('3 places to eat')).toBeOnTheScreen();
   });
 
   test.each([
-    ['Thai', ['Basil House', 'Wok Stop']],
-    ['North Shore', ['ʻOno Grill', 'Wok Stop']],
+    ['Thai', ['Wok Stop', 'Basil House']],
+    ['North Shore', ['Wok Stop', 'ʻOno Grill']],
     ['Price level 4 of 4', ['ʻOno Grill']],
   ])('filter by %s', async (chipName, expectedNames) => {
     await pressChip(chipName);

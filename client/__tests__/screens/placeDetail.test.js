@@ -101,7 +101,7 @@ describe('prices', () => {
 
     const row = screen.getByRole('button', { name: 'Leeward Sails' });
     expect(row).toHaveTextContent(/\$129\.50/);
-    expect(row).toHaveTextContent(/To age 12: \$80/);
+    expect(row).toHaveTextContent(/Child to 12: \$80/);
     expect(row).toHaveTextContent(/8:00 am, 2:00 pm · Mon–Sat · Nov 15 – Mar 31/);
   });
 

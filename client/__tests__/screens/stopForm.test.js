@@ -98,7 +98,7 @@ describe('days and times', () => {
   test('warns of an overlap before the stop is added', async () => {
     await openStopForm({ stops: [buildStop()] });
 
-    expect(screen.getByText('Overlaps with Reef Cruise')).toBeOnTheScreen();
+    expect(screen.getByText('Already in your trip at this time')).toBeOnTheScreen();
   });
 });
 

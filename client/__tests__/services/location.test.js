@@ -5,6 +5,7 @@ import { location } from '../../src/services/location';
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3, High: 4 },
   getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
@@ -33,6 +34,13 @@ beforeEach(() => {
   Location.getCurrentPositionAsync.mockResolvedValue(buildLocation(HANALEI));
 });
 afterEach(() => jest.useRealTimers());
+
+test('reports a lapsed permission as denied when it may not prompt', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+
+  await expect(location.getPosition({ mayPrompt: false })).resolves.toEqual({ status: 'denied' });
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
 
 test('uses a last known position from 30 seconds ago', async () => {
   setLastKnownPosition(LIHUE, 30_000);

@@ -13,7 +13,10 @@ const SURFACE_TEXT_COLORS = ['text', 'secondary', 'link', 'primary', 'warning', 
 const TEXT_COLORS_BY_FILL = [
   ['background', SURFACE_TEXT_COLORS],
   ['card', SURFACE_TEXT_COLORS],
-  ['subtle', ['secondary', 'primary']],
+  ['subtle', ['secondary', 'primary', 'success']],
+  ['tile', ['text', 'secondary']],
+  ['floating', ['secondary']],
+  ['floatingSelected', ['primary']],
   // A notice holds body text and a text button beside the color of its tone.
   ...Object.values(TONES).map(({ color, fill }) => [fill, [...new Set([color, 'text', 'link'])]]),
   ['header', ['onHeader', 'onHeaderSecondary', 'accent']],

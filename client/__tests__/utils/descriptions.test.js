@@ -1,8 +1,9 @@
 import { buildCoupon, buildMember, buildTrip } from '../../../test/builders';
 import { describeCost } from '../../src/utils/describeCost';
+import { describeSaving } from '../../src/utils/describeCoupon';
 import { describeFailure } from '../../src/utils/describeFailure';
 import { describeGroupAndTrip } from '../../src/utils/describeGroup';
-import { describeOpeningStatus, describeSaving } from '../../src/utils/describePlace';
+import { describeOpeningStatus } from '../../src/utils/describePlace';
 import { joinDetails, joinWithAnd } from '../../src/utils/formatText';
 
 test.each([
@@ -56,7 +57,7 @@ describe('describeFailure', () => {
 test.each([
   [{ percentOff: '12.50' }, '12.5% off'],
   [{ amountOff: '25.00' }, '$25 off'],
-  [{ percentOff: null, amountOff: null }, null],
+  [{ percentOff: null, amountOff: null }, 'Special offer'],
 ])('describeSaving describes %j as %s', (fields, expected) => {
   expect(describeSaving(buildCoupon(fields))).toBe(expected);
 });

@@ -13,6 +13,8 @@ const VARIANTS = {
   danger: { fill: 'errorFill', color: 'error' },
 };
 
+const DISABLED_VARIANT = { fill: 'subtle', color: 'secondary' };
+
 /** `accent` is for the one main action of a screen. */
 export function Button({
   label,
@@ -25,7 +27,7 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const { fill, color } = VARIANTS[variant];
+  const { fill, color } = disabled && !isBusy ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <Touchable
       aria-busy={isBusy}

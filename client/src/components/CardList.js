@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { useCatalogRefresh } from '../hooks/useCatalogRefresh';
@@ -11,12 +13,23 @@ function Separator() {
   return <View style={styles.separator} />;
 }
 
-/** A list that mounts only its visible cards, with pull to refresh. `isInTab` clears the tab bar. */
-export function CardList({ header, emptyView, isInTab = false, ...listProps }) {
+/**
+ * A list that mounts only its visible cards, with pull to refresh. `isInTab` clears the tab bar.
+ * It returns to its top whenever `scrollResetKey` changes.
+ */
+export function CardList({ header, emptyView, isInTab = false, scrollResetKey, ...listProps }) {
   const { aboveHomeBar, aboveTabBar } = useBottomInsets();
   const paddingBottom = isInTab ? aboveTabBar : aboveHomeBar + SPACING.md;
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyView}
       ItemSeparatorComponent={Separator}

@@ -2,7 +2,7 @@ import { useBottomInsets } from '../hooks/useBottomInsets';
 import { useCatalogStore, useDeviceStore } from '../hooks/useStores';
 import { ListSkeleton } from './ListSkeleton';
 import { MessageView } from './MessageView';
-import { ScrollBody } from './StackScreen';
+import { ScrollBody } from './ScrollBody';
 
 function describeCause(failure, isConnected) {
   if (failure === 'storage') return 'There isn’t enough space on this phone to keep it.';

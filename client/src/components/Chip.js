@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 export function Chip({ label, icon, isSelected, isInGrid = false, role, ...touchableProps }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'primary';
-  const iconName = isSelected ? 'checkmark' : icon;
+  const iconName = isSelected && !isInGrid ? 'checkmark' : icon;
   return (
     <Touchable
       role={role ?? (isSelected === undefined ? 'button' : 'checkbox')}
@@ -49,8 +49,8 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs + 2,
-    paddingHorizontal: SPACING.lg - 2,
+    gap: SPACING.xs + 1,
+    paddingHorizontal: SPACING.md - 1,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.divider,

@@ -1,6 +1,6 @@
-import { countDaysBetween, expiresBeforeTrip } from '@kakou/core';
+import { countDaysBetween } from '@kakou/core';
 import { useToday, useTrip } from '../hooks/useStores';
-import { formatShortDate } from '../utils/formatDates';
+import { describeTripExpiry } from '../utils/describeCoupon';
 import { formatCount } from '../utils/formatNumbers';
 import { Badge } from './Badge';
 
@@ -11,19 +11,12 @@ function describeTimeLeft(dayCount) {
   return dayCount === 0 ? 'Ends today' : `${formatCount(dayCount, 'day')} left`;
 }
 
-/** Returns what an expiry before the trip means for `coupon`; null if it lasts until then. */
-export function describeTripExpiry(coupon, trip) {
-  if (!expiresBeforeTrip(coupon, trip)) return null;
-  return coupon.source === 'online'
-    ? `Book by ${formatShortDate(coupon.expiresOn)}`
-    : 'Expires before your trip';
-}
-
 /** Badges for the code, source and time left of a coupon. */
 export function CouponDetails({ coupon }) {
   const today = useToday();
   const tripExpiry = describeTripExpiry(coupon, useTrip());
   const dayCount = coupon.expiresOn ? countDaysBetween(today, coupon.expiresOn) : null;
+  const endsSoon = dayCount !== null && dayCount <= SOON_DAY_COUNT;
   const isOnline = coupon.source === 'online';
   return (
     <>
@@ -34,7 +27,7 @@ export function CouponDetails({ coupon }) {
       />
       <Badge
         icon="time-outline"
-        tone={dayCount !== null && dayCount <= SOON_DAY_COUNT ? 'warning' : 'neutral'}
+        tone={endsSoon && !tripExpiry ? 'warning' : 'neutral'}
         label={describeTimeLeft(dayCount)}
       />
       {tripExpiry && <Badge tone="warning" icon="calendar" label={tripExpiry} />}

@@ -3,14 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useUnitSystem } from '../hooks/useStores';
 import { SPACING } from '../styles/tokens';
-import { describeFailure } from '../utils/describeFailure';
+import { describeFailure, getMeasurementName } from '../utils/describeFailure';
 import { selectMainFailures } from '../utils/selectMainFailures';
 import { IconText } from './IconText';
 import { TextButton } from './TextButton';
-
-export function getMeasurementName(rule) {
-  return rule === 'heightNeeded' ? 'height' : 'weight';
-}
 
 /** Links to the form of each member whose missing measurement is the only obstacle. */
 export function MeasurementLinks({ failures }) {
@@ -35,8 +31,8 @@ export function FailureList({ failures }) {
     <IconText
       key={failure.member.id + failure.rule}
       icon={isMeasurementNeeded(failure) ? 'help-circle' : 'close-circle'}
-      color={isMeasurementNeeded(failure) ? 'warning' : 'error'}
-      weight="semibold"
+      iconColor={isMeasurementNeeded(failure) ? 'warning' : 'error'}
+      color="text"
     >
       {describeFailure(failure, unitSystem)}
     </IconText>

@@ -4,10 +4,17 @@ import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 
 /** A line of secondary text after a small icon. */
-export function IconText({ icon, color = 'secondary', weight, children, ...viewProps }) {
+export function IconText({
+  icon,
+  color = 'secondary',
+  iconColor = color,
+  weight,
+  children,
+  ...viewProps
+}) {
   return (
     <View style={styles.line} {...viewProps}>
-      <Icon name={icon} size={16} color={color} style={styles.icon} />
+      <Icon name={icon} size={16} color={iconColor} style={styles.icon} />
       <ThemedText variant="secondary" color={color} weight={weight} style={styles.text}>
         {children}
       </ThemedText>

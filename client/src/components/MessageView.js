@@ -1,14 +1,28 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { RADII, SPACING } from '../styles/tokens';
 import { Button } from './Button';
 import { SceneImage } from './SceneImage';
 import { ThemedText } from './ThemedText';
 
-/** An empty or error state: a picture, a title, one sentence and one action. */
-export function MessageView({ scene, title, text, actionLabel, actionIcon, onAction, isBusy }) {
+/**
+ * An empty or error state: a picture, a title, one sentence and one action. With
+ * `isPictureOptional`, a short screen drops the picture.
+ */
+export function MessageView({
+  scene,
+  title,
+  text,
+  actionLabel,
+  actionIcon,
+  onAction,
+  isBusy,
+  isPictureOptional,
+}) {
+  const hasPicture = !(useIsShortScreen() && isPictureOptional);
   return (
     <View style={styles.container}>
-      <SceneImage scene={scene} style={styles.picture} />
+      {hasPicture && <SceneImage scene={scene} style={styles.picture} />}
       <ThemedText variant="section" role="heading" style={styles.text}>
         {title}
       </ThemedText>

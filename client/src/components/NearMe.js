@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLinks } from '../hooks/useLinks';
@@ -36,7 +35,7 @@ export function NearMeNotice() {
   const { status, startNearMe, stopNearMe } = useLocationStore();
   const { openSettings } = useLinks();
   const reason = FAILURE_REASONS[status];
-  useAnnouncement(useIsFocused() && reason);
+  useAnnouncement(reason);
   if (!reason) return null;
 
   function handleOpenSettings() {

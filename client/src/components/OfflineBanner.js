@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useCatalogIndex, useCatalogStore, useDeviceStore } from '../hooks/useStores';
@@ -14,7 +13,7 @@ export function OfflineBanner({ style }) {
   const isConnected = useDeviceStore((state) => state.isConnected);
   const isVisible = catalogIndex !== null && (!isConnected || failure !== null);
   const cause = isConnected && failure === 'storage' ? 'No space to update' : 'Offline';
-  useAnnouncement(useIsFocused() && isVisible && cause);
+  useAnnouncement(isVisible && cause);
   if (!isVisible) return null;
 
   return (

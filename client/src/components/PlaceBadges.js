@@ -1,6 +1,6 @@
 import { isCouponUsable, isWheelchairAccessible, listHazardsInSeason } from '@kakou/core';
 import { useCatalogIndex, useToday, useTrip } from '../hooks/useStores';
-import { describeSaving } from '../utils/describePlace';
+import { describeSaving } from '../utils/describeCoupon';
 import { Badge } from './Badge';
 import { OpeningStatus } from './OpeningStatus';
 
@@ -37,7 +37,7 @@ export function PlaceBadges({ place, options, days }) {
     <>
       <SafetyBadges place={place} days={days} />
       {place.kind === 'food' && <OpeningStatus place={place} />}
-      {coupon && <Badge tone="warning" icon="pricetag" label={describeSaving(coupon) ?? 'Deal'} />}
+      {coupon && <Badge tone="warning" icon="pricetag" label={describeSaving(coupon)} />}
       {!coupon && isWheelchairAccessible(options) && (
         <Badge icon="accessibility" label="Wheelchair OK" />
       )}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCatalogIndex } from '../hooks/useStores';
 import { MessageView } from './MessageView';
-import { ScrollBody, StackScreen } from './StackScreen';
+import { ScrollBody } from './ScrollBody';
+import { StackScreen } from './StackScreen';
 
 /** Calls `children(place)`. An update can remove a place while its screen is open. */
 export function PlaceGate({ placeId, children }) {

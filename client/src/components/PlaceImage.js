@@ -28,6 +28,7 @@ export function PlaceImage({ place, photoUrl, onError, style }) {
       source={hasPhoto ? { uri: catalogApi.resolveUrl(url) } : artwork}
       placeholder={hasPhoto ? artwork : undefined}
       placeholderContentFit="cover"
+      cachePolicy="memory-disk"
       contentFit="cover"
       recyclingKey={place.id}
       onError={handleError}

@@ -1,22 +1,15 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useLocationStore } from '../hooks/useStores';
 import { useVisitDays } from '../hooks/useVisitDays';
 import { CardList } from './CardList';
 import { PlaceRow } from './PlaceRow';
 
-/** The list returns to its top whenever `scrollResetKey` changes. */
 export function PlaceList({ places, optionsByPlaceId, scrollResetKey, ...listProps }) {
   const days = useVisitDays();
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
+  const isNearMeOn = useLocationStore((state) => state.position !== null);
 
   return (
     <CardList
-      ref={listRef}
+      scrollResetKey={`${scrollResetKey} ${isNearMeOn}`}
       data={places}
       keyExtractor={(place) => place.id}
       renderItem={({ item: place }) => (

@@ -17,7 +17,7 @@ import { RatingLabel } from './RatingLabel';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
-// The picture gives way to the text on a narrow phone and at large text sizes.
+// A smaller picture leaves more width for the text on a narrow phone and at large text sizes.
 function getImageSize({ width, fontScale }) {
   if (fontScale > 1.5) return 56;
   return width < 360 ? 84 : 104;
@@ -74,7 +74,9 @@ export const PlaceRow = memo(function PlaceRow({
           )}
         </View>
         <View style={styles.body}>
-          <ThemedText variant="rowTitle">{place.name}</ThemedText>
+          <ThemedText variant="rowTitle" numberOfLines={4}>
+            {place.name}
+          </ThemedText>
           <ThemedText variant="secondary" color="secondary">
             {details}
           </ThemedText>

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { createStylesHook } from '../hooks/useTheme';
@@ -43,21 +43,6 @@ export function StackScreen({ title, subtitle, action, footer, children }) {
   );
 }
 
-/** The scrolling body of a screen, with the standard gutter and gaps. */
-export function ScrollBody({ bottomInset, ...scrollViewProps }) {
-  const styles = useStyles();
-  const { aboveHomeBar } = useBottomInsets();
-  const paddingBottom = bottomInset ?? aboveHomeBar + SPACING.md;
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-      {...scrollViewProps}
-    />
-  );
-}
-
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: {
@@ -70,5 +55,4 @@ const useStyles = createStylesHook((colors) => ({
   titles: { flex: 1, alignItems: 'center' },
   action: { minWidth: MIN_TARGET_SIZE },
   body: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
 }));

@@ -1,32 +1,8 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 import { FONTS, RADII, SPACING } from '../styles/tokens';
-import { IconText } from './IconText';
 import { ThemedText } from './ThemedText';
-
-/** Puts `label` above a control, and `error` (or else `hint`) below it. */
-export function FormField({ label, hint, error, onLayout, children }) {
-  const styles = useStyles();
-  useAnnouncement(error);
-  return (
-    <View style={styles.field} onLayout={onLayout}>
-      <ThemedText weight="semibold">{label}</ThemedText>
-      {children}
-      {error ? (
-        <IconText icon="alert-circle" color="error" weight="semibold" role="alert">
-          {error}
-        </IconText>
-      ) : null}
-      {hint && !error ? (
-        <ThemedText variant="secondary" color="secondary">
-          {hint}
-        </ThemedText>
-      ) : null}
-    </View>
-  );
-}
 
 /** `label` is the accessible name. `leading`, `unit` and `trailing` sit inside the border. */
 export function TextField({
@@ -66,7 +42,6 @@ export function TextField({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  field: { gap: SPACING.xs + 2 },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInsets } from '../hooks/useBottomInsets';
-import { useToastStore } from '../hooks/useStores';
+import { useDeviceStore, useToastStore } from '../hooks/useStores';
 import { createStylesHook } from '../hooks/useTheme';
 import { MOTION_DURATION_MS, RADII, SPACING } from '../styles/tokens';
 import { Icon } from './Icon';
@@ -12,18 +12,26 @@ import { ThemedText } from './ThemedText';
 
 const MESSAGE_DURATION_MS = 4500;
 const ACTION_DURATION_MS = 10_000;
+const SCREEN_READER_DURATION_MS = 60_000;
 
 export function ToastHost() {
   const styles = useStyles();
   const { toast, hideToast } = useToastStore();
   const { aboveTabBar } = useBottomInsets();
-  useAnnouncement(toast?.message);
+  const { top } = useSafeAreaInsets();
+
+  const isScreenReaderOn = useDeviceStore((state) => state.isScreenReaderOn);
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(hideToast, toast.onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    const { message, actionLabel } = toast;
+    AccessibilityInfo.announceForAccessibility(
+      actionLabel ? `${message}. ${actionLabel} is at the bottom of the screen.` : message,
+    );
+    const actionDurationMs = isScreenReaderOn ? SCREEN_READER_DURATION_MS : ACTION_DURATION_MS;
+    const timer = setTimeout(hideToast, actionLabel ? actionDurationMs : MESSAGE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast, hideToast]);
+  }, [toast, hideToast, isScreenReaderOn]);
 
   function handleAction() {
     hideToast();
@@ -32,7 +40,9 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.host, { bottom: aboveTabBar }]}>
+    <View
+      style={[styles.host, toast.isAtTop ? { top: top + SPACING.sm } : { bottom: aboveTabBar }]}
+    >
       <Animated.View
         role="alert"
         entering={FadeInDown.duration(MOTION_DURATION_MS)}

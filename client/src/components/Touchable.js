@@ -1,10 +1,9 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE } from '../styles/tokens';
 
-/** The base of every control: a role, a 44-point target, and pressed and disabled looks. */
+/** The base of every control: a role, a 44-point target, and a pressed look. */
 export function Touchable({
   role = 'button',
-  disabled = false,
   style,
   pressedStyle = styles.pressed,
   ...pressableProps
@@ -12,13 +11,8 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      disabled={disabled}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && pressedStyle,
-        disabled && styles.disabled,
-      ]}
+
+      style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
       {...pressableProps}
     />
   );
@@ -27,5 +21,4 @@ export function Touchable({
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE },
   pressed: { opacity: 0.7 },
-  disabled: { opacity: 0.5 },
 });

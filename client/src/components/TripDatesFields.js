@@ -7,12 +7,12 @@ import { createStylesHook } from '../hooks/useTheme';
 import { RADII, SPACING } from '../styles/tokens';
 import { formatLongDate, formatTripDates } from '../utils/formatDates';
 import { formatCount } from '../utils/formatNumbers';
+import { FormField } from './FormField';
 import { Icon } from './Icon';
 import { Notice } from './Notice';
 import { Row } from './Row';
 import { SceneImage } from './SceneImage';
 import { TextButton } from './TextButton';
-import { FormField } from './TextField';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
@@ -70,7 +70,7 @@ export function TripDatesFields({ draft }) {
           <ThemedText weight="semibold">
             {validTrip
               ? `${formatCount(countTripDays(validTrip), 'day')} on Kauaʻi · ${formatTripDates(validTrip)}`
-              : 'Up to 60 days on Kauaʻi'}
+              : 'Your days on Kauaʻi'}
           </ThemedText>
           {!draft.isEmpty && (
             <TextButton label="Clear" onPress={draft.clearDates} style={styles.clear} />

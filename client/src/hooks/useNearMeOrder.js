@@ -1,9 +1,14 @@
-import { sortByDistance } from '@kakou/core';
+import { sortByDistance, sortByName } from '@kakou/core';
 import { useMemo } from 'react';
+import { hasLocationFailed } from '../stores/locationStore';
 import { useLocationStore } from './useStores';
 
-/** Returns `places` nearest first while "Near me" has a position; otherwise unchanged. */
+/** With "Near me", sorts `places` by distance, or by name if there is no position. */
 export function useNearMeOrder(places) {
   const position = useLocationStore((state) => state.position);
-  return useMemo(() => (position ? sortByDistance(places, position) : places), [places, position]);
+  const isSortedByName = useLocationStore(hasLocationFailed);
+  return useMemo(() => {
+    if (position) return sortByDistance(places, position);
+    return isSortedByName ? sortByName(places) : places;
+  }, [places, position, isSortedByName]);
 }

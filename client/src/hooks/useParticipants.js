@@ -1,12 +1,11 @@
-import { useMemo } from 'react';
-import { useGroupStore, useMembers } from './useStores';
+import memoizeOne from 'memoize-one';
+import { useGroupStore } from './useStores';
 
-/** Returns the members who are not left out. */
+const selectParticipants = memoizeOne((members, excludedIds) =>
+  members.filter(({ id }) => !excludedIds.includes(id)),
+);
+
+/** Returns the members who are not left out. Every caller receives the same array. */
 export function useParticipants() {
-  const members = useMembers();
-  const excludedIds = useGroupStore((state) => state.excludedIds);
-  return useMemo(
-    () => members.filter((member) => !excludedIds.includes(member.id)),
-    [members, excludedIds],
-  );
+  return useGroupStore(({ members, excludedIds }) => selectParticipants(members, excludedIds));
 }

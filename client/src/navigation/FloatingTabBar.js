@@ -5,6 +5,7 @@ import { Touchable } from '../components/Touchable';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { createStylesHook } from '../hooks/useTheme';
 import { RADII, SPACING, TAB_BAR_HEIGHT } from '../styles/tokens';
+import { getTabPositionHint } from '../utils/getTabPositionHint';
 
 const TAB_ICONS = {
   Home: 'home',
@@ -33,6 +34,7 @@ export function FloatingTabBar({ state, navigation }) {
             key={route.key}
             role="tab"
             aria-selected={isSelected}
+            accessibilityHint={getTabPositionHint(routeIndex, state.routes.length)}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={route.name}
             onPress={() => handlePress(route)}
@@ -63,8 +65,8 @@ const useStyles = createStylesHook((colors) => ({
     padding: SPACING.xs + 2,
     borderRadius: RADII.sheet,
     borderWidth: 1,
-    borderColor: colors.subtle,
-    backgroundColor: colors.card,
+    borderColor: colors.floatingSelected,
+    backgroundColor: colors.floating,
     boxShadow: `0 6px 24px ${colors.shadow}`,
   },
   tab: {
@@ -74,5 +76,5 @@ const useStyles = createStylesHook((colors) => ({
     gap: 1,
     borderRadius: RADII.card + 2,
   },
-  selectedTab: { backgroundColor: colors.subtle },
+  selectedTab: { backgroundColor: colors.floatingSelected },
 }));

@@ -42,13 +42,16 @@ const GUIDE_SCREENS = {
   Tips: TipsScreen,
 };
 
+// On iOS a full-screen back swipe would compete with panning the map.
+const SCREEN_OPTIONS = { Directions: { fullScreenGestureEnabled: false } };
+
 export function RootNavigator() {
   const { colors, isDark } = useTheme();
   const accessKind = useAccessStore((state) => state.access.kind);
-  const isFirstLaunch = useAccessStore((state) => state.isFirstLaunch);
+  const needsWelcome = useAccessStore((state) => state.needsWelcome);
   const hideToast = useToastStore((state) => state.hideToast);
   const hasAccess = accessKind !== 'expired';
-  const opensOnWelcome = !hasAccess || (isFirstLaunch && accessKind === 'trial');
+  const opensOnWelcome = !hasAccess || (needsWelcome && accessKind === 'trial');
 
   // A toast's action may lead to a screen that expiry removes.
   useEffect(() => {
@@ -67,7 +70,12 @@ export function RootNavigator() {
       >
         {hasAccess &&
           Object.entries(GUIDE_SCREENS).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={SCREEN_OPTIONS[name]}
+            />
           ))}
 
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -1,6 +1,5 @@
 import { MAX_CATALOG_BYTES, parseCatalog, parseCatalogMeta } from '@kakou/core';
-
-const TIMEOUT_MS = 10_000;
+import { applyTimeout } from '../utils/applyTimeout';
 
 function assertBodySize(url, byteCount) {
   if (byteCount > MAX_CATALOG_BYTES) {
@@ -32,20 +31,15 @@ export function createCatalogApi({ serverUrl, fetch = globalThis.fetch }) {
   async function requestJson(path, options) {
     const url = resolveUrl(path);
     const controller = new AbortController();
-    let timerId;
-    const timeout = new Promise((_resolve, reject) => {
-      timerId = setTimeout(() => {
-        reject(new Error(`${url} timed out after ${TIMEOUT_MS} ms`));
-      }, TIMEOUT_MS);
-    });
     try {
       const request = fetch(url, { ...options, credentials: 'omit', signal: controller.signal });
-      return await Promise.race([request.then((response) => readJsonBody(url, response)), timeout]);
+      return await applyTimeout(
+        request.then((response) => readJsonBody(url, response)),
+        url,
+      );
     } catch (error) {
       controller.abort();
       throw error;
-    } finally {
-      clearTimeout(timerId);
     }
   }
 

@@ -11,6 +11,7 @@ import { ids } from './ids';
 import { links } from './links';
 import { location } from './location';
 import { MapView } from './MapView';
+import { screenReader } from './screenReader';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { splashScreen } from './splashScreen';
@@ -31,6 +32,7 @@ export function createDeviceServices({ serverUrl, billing }) {
     ids,
     links,
     location,
+    screenReader,
     secureStorage,
     sharing,
     splashScreen,

@@ -11,7 +11,7 @@ function getMapWebsiteUrl(destination) {
   return `https://www.google.com/maps/dir/?api=1&destination=${destination}&dir_action=navigate`;
 }
 
-/** Each method rejects if no app handles the request. */
+/** Each method rejects if no app handles the request, except callPhone on iOS. */
 export const links = {
   /** On iOS the promise stays pending until the visitor closes the browser. */
   async openWebPage(url) {
@@ -29,7 +29,12 @@ export const links = {
   },
 
   async callPhone(phone) {
-    await Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`);
+    try {
+      await Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`);
+    } catch (error) {
+      // iOS also rejects when the visitor cancels its call prompt.
+      if (Platform.OS !== 'ios') throw error;
+    }
   },
 
   async openSettings() {

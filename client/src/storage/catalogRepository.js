@@ -28,7 +28,6 @@ export function createCatalogRepository(databaseService) {
     },
 
     async discardCatalog() {
-      await database?.closeAsync();
       database = null;
       await databaseService.deleteDatabase(CATALOG_DATABASE_FILE);
     },

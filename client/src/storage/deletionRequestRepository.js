@@ -2,7 +2,7 @@
 export function createDeletionRequestRepository(database) {
   return {
     async getRequest() {
-      const row = await database.getFirstAsync('SELECT reference FROM deletion_request');
+      const row = await database.getFirstAsync('SELECT reference FROM deletionRequest');
       if (!row) return null;
       if (row.reference === null) return { status: 'queued' };
       return { status: 'acknowledged', reference: row.reference };
@@ -10,7 +10,7 @@ export function createDeletionRequestRepository(database) {
 
     async saveRequest({ reference = null }) {
       await database.runAsync(
-        'INSERT OR REPLACE INTO deletion_request (id, reference) VALUES (1, ?)',
+        'INSERT OR REPLACE INTO deletionRequest (id, reference) VALUES (1, ?)',
         [reference],
       );
     },

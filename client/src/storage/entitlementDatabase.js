@@ -6,16 +6,16 @@ const FILE_NAME = 'entitlement.db';
 const MIGRATIONS = [
   `CREATE TABLE entitlement (
      id INTEGER PRIMARY KEY CHECK (id = 1),
-     install_id TEXT NOT NULL,
-     trial_started_at TEXT NOT NULL,
-     is_welcome_completed INTEGER NOT NULL
+     installId TEXT NOT NULL,
+     trialStartedAt TEXT NOT NULL,
+     isWelcomeCompleted INTEGER NOT NULL
    );
    CREATE TABLE purchases (
-     transaction_id TEXT PRIMARY KEY,
-     purchased_at TEXT NOT NULL,
+     transactionId TEXT PRIMARY KEY,
+     purchasedAt TEXT NOT NULL,
      receipt TEXT
    );
-   CREATE TABLE deletion_request (
+   CREATE TABLE deletionRequest (
      id INTEGER PRIMARY KEY CHECK (id = 1),
      reference TEXT
    );`,

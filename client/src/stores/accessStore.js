@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { createEntitlementRepository } from '../storage/entitlementRepository';
 import { createPurchaseRepository } from '../storage/purchaseRepository';
 import { calculateAccess, getExpiryTimerDelay } from './accessPeriod';
-import { applyBillingTimeout } from './billingTimeout';
+import { applyTimeout } from '../utils/applyTimeout';
 import { loadEntitlement } from './loadEntitlement';
 import { runPurchaseFlow } from './purchaseFlow';
 import { createPurchaseLedger } from './purchaseLedger';
@@ -58,13 +58,13 @@ export async function createAccessStore({ services, entitlementDatabase }) {
   }
 
   async function completeWelcome() {
-    store.setState({ isFirstLaunch: false });
+    store.setState({ needsWelcome: false });
     await entitlementRepository.markWelcomeCompleted().catch(reportError);
   }
 
   async function fetchProduct() {
     try {
-      const product = await applyBillingTimeout(billing.getProduct(), 'getProduct');
+      const product = await applyTimeout(billing.getProduct(), 'billing.getProduct');
       return product
         ? { status: 'ready', displayPrice: product.displayPrice }
         : UNAVAILABLE_PRODUCT;
@@ -144,7 +144,7 @@ export async function createAccessStore({ services, entitlementDatabase }) {
   const store = createStore(() => ({
     installId,
     trialStartedAt,
-    isFirstLaunch: !isWelcomeCompleted,
+    needsWelcome: !isWelcomeCompleted,
     product: LOADING_PRODUCT,
     ...deriveState(),
     completeWelcome,

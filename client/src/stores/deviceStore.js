@@ -1,7 +1,7 @@
 import { getHawaiiDate } from '@kakou/core';
 import { createStore } from 'zustand/vanilla';
 
-/** Holds what changes without the visitor's input: the time, Hawaii's date and the connection. */
+/** Holds the time, Hawaii's date, the connection and whether a screen reader is on. */
 export function createDeviceStore({ clock }) {
   function readClock() {
     const now = clock.getNow();
@@ -11,6 +11,8 @@ export function createDeviceStore({ clock }) {
   return createStore((set) => ({
     ...readClock(),
     isConnected: true,
+    isScreenReaderOn: false,
+    setIsScreenReaderOn: (isScreenReaderOn) => set({ isScreenReaderOn }),
     updateTime: () => set(readClock()),
     setIsConnected: (isConnected) => set({ isConnected }),
   }));

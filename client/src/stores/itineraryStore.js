@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-/** `planningDate` is the day that the visitor went looking for a stop for. */
+/** `planningDate` is the default date of the next stop. Any change to the stops clears it. */
 export function createItineraryStore(repository) {
   return createStore((set, get) => ({
     stops: [],
@@ -8,7 +8,7 @@ export function createItineraryStore(repository) {
     setPlanningDate: (planningDate) => set({ planningDate }),
 
     async loadState() {
-      set({ stops: await repository.listStops() });
+      set({ stops: await repository.listStops(), planningDate: null });
     },
 
     async saveStop(stop) {

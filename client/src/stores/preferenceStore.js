@@ -10,7 +10,7 @@ export function createPreferenceStore(repository) {
       set({ ...DEFAULT_PREFERENCES, ...(await repository.getPreferences()) });
     },
 
-    /** Takes effect at once, so that switches follow the finger; rejects if it cannot be stored. */
+    /** Updates the state first, so that a switch moves without delay. Rejects if the write fails. */
     async savePreference(name, value) {
       set({ [name]: value });
       await repository.savePreference(name, value);

@@ -1,6 +1,6 @@
 import { calculatePassExpiry } from '@kakou/core';
 
-import { applyBillingTimeout } from './billingTimeout';
+import { applyTimeout } from '../utils/applyTimeout';
 
 /**
  * Keeps the purchases that count toward the pass, once per transaction id. `onChange` is called
@@ -31,7 +31,7 @@ export async function createPurchaseLedger({ services, repository, onChange }) {
     try {
       if (purchase.status === 'revoked') await repository.removePurchase(purchase.transactionId);
       else await repository.addPurchase(purchase);
-      await applyBillingTimeout(billing.finishPurchase(purchase), 'finishPurchase');
+      await applyTimeout(billing.finishPurchase(purchase), 'billing.finishPurchase');
     } catch (error) {
       errorReporter.reportError(error);
     }
@@ -57,7 +57,7 @@ export async function createPurchaseLedger({ services, repository, onChange }) {
   return {
     recordPurchases,
     /** Records what the app store lists. A response that arrives after the timeout still counts. */
-    syncPurchases: () => applyBillingTimeout(queryPurchases(), 'restore'),
+    syncPurchases: () => applyTimeout(queryPurchases(), 'billing.restore'),
     getPassExpiry: () => calculatePassExpiry([...purchasesById.values()]),
     hasListedPendingPurchase: () => hasListedPendingPurchase,
     hasPendingPurchase: () => hasListedPendingPurchase || hasUnlistedPendingPurchase,

@@ -1,9 +1,9 @@
 const MINUTE_MS = 60_000;
 
 /** Keeps `stores` in step with the clock, the connection and the server. Returns a stop function. */
-export function startStores(stores, { appState, clock, connectivity }) {
+export function startStores(stores, { appState, clock, connectivity, screenReader }) {
   const { refreshCatalog, refreshCatalogIfDue } = stores.catalog.getState();
-  const { setIsConnected, updateTime } = stores.device.getState();
+  const { setIsConnected, setIsScreenReaderOn, updateTime } = stores.device.getState();
   let minuteTimer;
 
   function handleMinute() {
@@ -20,8 +20,7 @@ export function startStores(stores, { appState, clock, connectivity }) {
   function handleForeground() {
     handleMinute();
     refreshCatalogIfFailed();
-    const { status, startNearMe } = stores.location.getState();
-    if (status === 'found') startNearMe();
+    stores.location.getState().refreshPosition();
   }
 
   async function handleConnectivity(isConnected) {
@@ -39,6 +38,7 @@ export function startStores(stores, { appState, clock, connectivity }) {
     () => clearTimeout(minuteTimer),
     appState.subscribeToForeground(handleForeground),
     connectivity.subscribe(handleConnectivity),
+    screenReader.subscribe(setIsScreenReaderOn),
     stores.access.getState().startMonitoring(),
     stores.deletion.getState().startMonitoring(),
   ];

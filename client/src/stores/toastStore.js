@@ -1,6 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-/** `toast` is null or `{ message, isError?, actionLabel?, onAction? }`. */
+/**
+ * `toast` is null or `{ message, isError?, isAtTop?,  actionLabel?, onAction? }`. An Undo toast
+ * also has `removedFavorites` (see useRemoveFavorite).
+ */
 export function createToastStore() {
   return createStore((set) => ({
     toast: null,

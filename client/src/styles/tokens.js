@@ -20,6 +20,9 @@ export const LIGHT_COLORS = {
   background: '#FAF7F2',
   card: '#FFFFFF',
   subtle: '#EDF2F6',
+  tile: '#FAF7F2',
+  floating: '#FFFFFF',
+  floatingSelected: '#EDF2F6',
   text: '#172C43',
   secondary: '#566376',
   link: '#076F80',
@@ -45,6 +48,9 @@ export const DARK_COLORS = {
   background: '#0D1B2B',
   card: '#16283D',
   subtle: '#213851',
+  tile: '#1B3048',
+  floating: '#213851',
+  floatingSelected: '#2F4B6B',
   text: '#EEF3F8',
   secondary: '#A9B8C9',
   link: '#6FD3E0',
@@ -92,7 +98,7 @@ export const TYPOGRAPHY = {
   badge: { fontSize: 12, lineHeight: 18, fontFamily: FONTS.semibold },
 };
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
 export const RADII = { control: 14, card: 20, sheet: 28, pill: 999 };
 export const MIN_TARGET_SIZE = 44;
 export const TAB_BAR_HEIGHT = 68;

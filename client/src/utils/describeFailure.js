@@ -46,3 +46,7 @@ export function describeLimits({ limits, hasRestrictionRow }, unitSystem) {
     hasRestrictionRow && (mobilityPhrases[limits.mobilityRequired] ?? 'Wheelchair OK'),
   ].filter(Boolean);
 }
+
+export function getMeasurementName(rule) {
+  return rule === 'heightNeeded' ? 'height' : 'weight';
+}

@@ -1,12 +1,5 @@
-import { PLACE_CATEGORY_NAMES, REGION_NAMES } from '@kakou/core';
-import {
-  formatSeason,
-  formatShortTime,
-  formatTime,
-  formatWeekdays,
-  WEEKDAY_NAMES,
-} from './formatDates';
-import { formatPrice } from './formatNumbers';
+import { PLACE_CATEGORY_NAMES, REGION_NAMES, WEEKDAY_NAMES } from '@kakou/core';
+import { formatSeason, formatShortTime, formatTime, formatWeekdays } from './formatDates';
 import { capitalizeText, joinDetails } from './formatText';
 
 export const ROAD_TYPE_NAMES = { paved: 'Paved', dirt: 'Dirt', fourWheelDrive: '4WD only' };
@@ -31,19 +24,6 @@ export function describeSchedule(offering) {
     formatWeekdays(offering.daysOfWeek),
     formatSeason(offering),
   ]);
-}
-
-/** Returns '10% off' or '$25 off'; null for a coupon that is not a discount. */
-export function describeSaving(coupon) {
-  if (Number(coupon.percentOff) > 0) return `${Number(coupon.percentOff)}% off`;
-  return Number(coupon.amountOff) > 0 ? `${formatPrice(coupon.amountOff)} off` : null;
-}
-
-/** Returns the coupon's description, naming the operator if only one accepts it. */
-export function describeCoupon(catalogIndex, coupon) {
-  const providerName = catalogIndex.getOffering(coupon.offeringId)?.providerName;
-  const needsProvider = providerName && !coupon.description.includes(providerName);
-  return needsProvider ? `${providerName}: ${coupon.description}` : coupon.description;
 }
 
 /** Takes the result of getOpeningStatus. */

@@ -1,28 +1,5 @@
-import { createDay, getHawaiiDate } from '@kakou/core';
+import { createDay, getHawaiiDate, MONTH_NAMES, WEEKDAY_NAMES } from '@kakou/core';
 
-const MONTH_NAMES = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-];
-export const WEEKDAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 const HOUR_FRACTIONS = { 0: '', 15: '¼', 30: '½', 45: '¾' };
 

@@ -11,3 +11,8 @@ export function selectMainFailures(failures) {
   }
   return [...failuresByMember.values()];
 }
+
+/** Orders evaluations (see evaluateOptions in core) by how many members they exclude. */
+export function compareByExcludedCount(first, second) {
+  return selectMainFailures(first.failures).length - selectMainFailures(second.failures).length;
+}

@@ -34,6 +34,7 @@ export const ACCESS_SCENES = {
     await app.loadApp();
     await app.page.evaluate(() => window.kakouDev.services.billing.addPurchase());
     await app.pressButton('Restore purchase');
+    await app.getText('Your pass is restored.').waitFor();
   },
   async 'welcome-nothing-to-restore'(app) {
     await app.loadApp();

@@ -1,11 +1,7 @@
+import { WEEKDAY_NAMES } from '@kakou/core';
 import { describeFailure } from '../../utils/describeFailure';
 import { createMapUrl } from '../../utils/describePlace';
-import {
-  formatLongDate,
-  formatShortDate,
-  formatTime,
-  WEEKDAY_NAMES,
-} from '../../utils/formatDates';
+import { formatLongDate, formatShortDate, formatTime } from '../../utils/formatDates';
 import { formatPeopleCount, formatTotal } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 
@@ -33,7 +29,7 @@ function describePriceChange(previousCost, cost) {
   return `Was ${before}, now ${after}`;
 }
 
-function describeChange(change, { stop, offering, cost }, unitSystem) {
+function describeChange(change, { stop, offering, ownCost }, unitSystem) {
   const date = formatShortDate(stop.date);
   switch (change.type) {
     case 'placeRemoved':
@@ -59,7 +55,7 @@ function describeChange(change, { stop, offering, cost }, unitSystem) {
     case 'ineligible':
       return change.failures.map((failure) => describeFailure(failure, unitSystem));
     case 'priceChanged':
-      return describePriceChange(change.previousTotal, cost);
+      return describePriceChange(change.previousTotal, ownCost);
     default:
       throw new Error(`Unknown change type "${change.type}"`);
   }

@@ -1,21 +1,8 @@
+import { MONTH_NAMES } from '@kakou/core';
 import { isExists } from 'date-fns/isExists';
 import { CellError } from '../errors.js';
 import { findNameIndex } from './findNameIndex.js';
 
-const MONTH_NAMES = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-];
 const MIN_YEAR = 1990;
 const MAX_YEAR = 2099;
 const LEAP_YEAR = 2000;

@@ -1,7 +1,7 @@
+import { WEEKDAY_NAMES } from '@kakou/core';
 import { CellError } from '../errors.js';
 import { findNameIndex } from './findNameIndex.js';
 
-const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const NAMED_RANGES = new Map([
   ['daily', 'sun-sat'],
   ['everyday', 'sun-sat'],
@@ -37,12 +37,12 @@ function expandRange(range) {
 
 function parseWeekday(text) {
   if (/^[0-6]$/.test(text)) return Number(text);
-  const day = findNameIndex(DAY_NAMES, text.replace(DAY_SUFFIX, ''));
+  const day = findNameIndex(WEEKDAY_NAMES, text.replace(DAY_SUFFIX, ''));
   if (day === -1) throw new CellError(EXPECTATION);
   return day;
 }
 
 export function formatWeekdays(days) {
-  if (days.length === DAY_NAMES.length) return 'Mon-Sun';
-  return days.map((day) => DAY_NAMES[day].slice(0, 3)).join(', ');
+  if (days.length === WEEKDAY_NAMES.length) return 'Mon-Sun';
+  return days.map((day) => WEEKDAY_NAMES[day].slice(0, 3)).join(', ');
 }

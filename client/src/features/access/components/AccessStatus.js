@@ -54,5 +54,5 @@ export function AccessStatus() {
 }
 
 const styles = StyleSheet.create({
-  status: { gap: SPACING.md },
+  status: { gap: SPACING.md, marginBottom: SPACING.xs },
 });

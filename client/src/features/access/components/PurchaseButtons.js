@@ -20,7 +20,7 @@ const RESTORE_TOASTS = {
 };
 
 /** Buy stays enabled during a pending purchase: Apple never reports a declined request. */
-export function PurchaseButtons({ onPurchased }) {
+export function PurchaseButtons({ hasPass, onPurchased }) {
   const { product, purchaseStatus, loadProduct, buyPass, restorePurchases } = useAccessStore();
   const showToast = useShowToast();
   const isPending = purchaseStatus === 'pending';
@@ -32,14 +32,19 @@ export function PurchaseButtons({ onPurchased }) {
     loadProduct();
   }, [loadProduct]);
 
+  // At the bottom, a toast would cover the button with which to try again.
+  function showOutcome(toast) {
+    showToast({ ...toast, isAtTop: true });
+  }
+
   async function handleBuy() {
     const outcome = await buyPass();
-    if (BUY_TOASTS[outcome]) showToast(BUY_TOASTS[outcome]);
+    if (BUY_TOASTS[outcome]) showOutcome(BUY_TOASTS[outcome]);
     if (outcome === 'purchased') onPurchased();
   }
 
   async function handleRestore() {
-    showToast(RESTORE_TOASTS[await restorePurchases()]);
+    showOutcome(RESTORE_TOASTS[await restorePurchases()]);
   }
 
   return (
@@ -63,6 +68,7 @@ export function PurchaseButtons({ onPurchased }) {
         label={
           product.displayPrice ? `Buy 30-day pass · ${product.displayPrice}` : 'Buy 30-day pass'
         }
+        variant={hasPass ? 'subtle' : 'accent'}
         isBusy={product.status === 'loading' || purchaseStatus === 'buying'}
         disabled={product.status !== 'ready' || purchaseStatus === 'restoring'}
         onPress={handleBuy}

@@ -8,6 +8,7 @@ import { SceneImage } from '../../../components/SceneImage';
 import { TextButton } from '../../../components/TextButton';
 import { ThemedText } from '../../../components/ThemedText';
 import { useBottomInsets } from '../../../hooks/useBottomInsets';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useAccessStore } from '../../../hooks/useStores';
 import { createStylesHook, useTheme } from '../../../hooks/useTheme';
 import { RADII, SPACING } from '../../../styles/tokens';
@@ -20,7 +21,9 @@ export function WelcomeScreen({ navigation }) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const { aboveHomeBar } = useBottomInsets();
-  const hasAccess = useAccessStore((state) => state.access.kind !== 'expired');
+  const isShortScreen = useIsShortScreen();
+  const accessKind = useAccessStore((state) => state.access.kind);
+  const hasAccess = accessKind !== 'expired';
   const completeWelcome = useAccessStore((state) => state.completeWelcome);
 
   // After expiry the navigator opens Home by itself, as soon as access returns.
@@ -49,18 +52,20 @@ export function WelcomeScreen({ navigation }) {
         </View>
         <View style={[styles.panel, { paddingBottom: aboveHomeBar }]}>
           <AccessStatus />
-          <Benefits />
+          {!isShortScreen && <Benefits />}
           {hasAccess && (
             <Button
               label={navigation.canGoBack() ? 'Back to the guide' : 'Start exploring'}
-              variant="primary"
+              variant={accessKind === 'pass' ? 'accent' : 'primary'}
               onPress={openHome}
             />
           )}
-          <PurchaseButtons onPurchased={openHome} />
+          <PurchaseButtons hasPass={accessKind === 'pass'} onPurchased={openHome} />
           <View>
             <ThemedText variant="secondary" color="secondary" style={styles.terms}>
-              24 hours free, then one payment. It does not renew.
+              {accessKind === 'trial'
+                ? '24 hours free, then one payment. It does not renew.'
+                : 'A pass is one payment. It does not renew.'}
             </ThemedText>
             <Row gap="xxl" style={styles.links}>
               <TextButton label="My Data" onPress={() => navigation.navigate('MyData')} />
@@ -80,7 +85,7 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   artwork: { position: 'absolute', top: 0, left: 0, right: 0, height: '52%' },
   content: { flexGrow: 1 },
-  brand: { flexGrow: 1, minHeight: 170, padding: SPACING.xxl, paddingTop: SPACING.md },
+  brand: { flexGrow: 1, minHeight: 130, padding: SPACING.xxl, paddingTop: SPACING.md },
   panel: {
     gap: SPACING.sm,
     padding: SPACING.xxl,

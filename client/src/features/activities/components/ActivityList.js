@@ -1,5 +1,4 @@
-import { REGION_NAMES, selectActivities } from '@kakou/core';
-import { useMemo } from 'react';
+import { REGION_NAMES } from '@kakou/core';
 import { CategoryChips } from '../../../components/CategoryChips';
 import { Chip } from '../../../components/Chip';
 import { FailureCounts } from '../../../components/FailureCounts';
@@ -9,8 +8,8 @@ import { NearMeNotice } from '../../../components/NearMe';
 import { PlaceList } from '../../../components/PlaceList';
 import { ResultCount } from '../../../components/ResultCount';
 import { Row } from '../../../components/Row';
+import { useActivityList } from '../../../hooks/useActivityList';
 import { useMatches } from '../../../hooks/useMatches';
-import { useNearMeOrder } from '../../../hooks/useNearMeOrder';
 import { useCatalogIndex, useFilterStore } from '../../../hooks/useStores';
 import { NO_ACTIVITY_FILTERS } from '../../../stores/filterStore';
 import { formatActivityCount, groupThousands } from '../../../utils/formatNumbers';
@@ -21,14 +20,8 @@ export function ActivityList({ groupFilter }) {
   const updateFilters = useFilterStore((state) => state.updateActivityFilters);
   const matches = useMatches();
 
-  const candidates = groupFilter.isOn ? matches.places : catalogIndex.activities;
   const optionsByPlaceId = groupFilter.isOn ? matches.optionsByPlaceId : undefined;
-  const places = useNearMeOrder(
-    useMemo(
-      () => selectActivities(catalogIndex, { places: candidates, optionsByPlaceId, ...filters }),
-      [catalogIndex, candidates, optionsByPlaceId, filters],
-    ),
-  );
+  const places = useActivityList({ matches: groupFilter.isOn ? matches : null, ...filters });
 
   const totalCount = catalogIndex.activities.length;
   const countPrefix = places.length < totalCount ? `${groupThousands(places.length)} of ` : '';
@@ -56,10 +49,11 @@ export function ActivityList({ groupFilter }) {
   );
 
   const emptyView =
-    groupFilter.isOn && candidates.length === 0 ? (
+    groupFilter.isOn && matches.places.length === 0 ? (
       <>
         <MessageView
           scene="tide-pools"
+          isPictureOptional
           title="Nothing fits everyone"
           text="The rules below leave every activity out."
           actionLabel="Show all activities"
@@ -70,6 +64,7 @@ export function ActivityList({ groupFilter }) {
     ) : (
       <MessageView
         scene="tide-pools"
+        isPictureOptional
         title="No activities here"
         text="Nothing matches these filters."
         actionLabel="Clear filters"
@@ -82,7 +77,7 @@ export function ActivityList({ groupFilter }) {
       isInTab
       places={places}
       optionsByPlaceId={optionsByPlaceId}
-      scrollResetKey={places}
+      scrollResetKey={[filters.category, filters.region, groupFilter.isOn].join()}
       header={header}
       emptyView={emptyView}
     />

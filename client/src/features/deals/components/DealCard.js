@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useCatalogIndex } from '../../../hooks/useStores';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { RADII, SPACING } from '../../../styles/tokens';
-import { describeCoupon, describeSaving } from '../../../utils/describePlace';
+import { describeCoupon, describeSaving } from '../../../utils/describeCoupon';
 
 const NOTCH_SIZE = 18;
 
@@ -28,7 +28,7 @@ export function DealCard({ coupon, days }) {
         <PlaceImage place={place} style={styles.image} />
         <View style={styles.body}>
           <ThemedText variant="section" color="warning">
-            {describeSaving(coupon) ?? 'Special offer'}
+            {describeSaving(coupon)}
           </ThemedText>
           <ThemedText variant="rowTitle">{place.name}</ThemedText>
           <ThemedText variant="secondary" color="secondary">

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { FormField, TextField } from '../../../components/TextField';
+import { FormField } from '../../../components/FormField';
+import { TextField } from '../../../components/TextField';
 import { SPACING } from '../../../styles/tokens';
 
 const UNITS = {

@@ -1,10 +1,11 @@
 import { useRef } from 'react';
 import { RowGroup } from '../../../components/Card';
+import { FormField } from '../../../components/FormField';
 import { RadioRow } from '../../../components/RadioRow';
 import { Section } from '../../../components/Section';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { FormField, TextField } from '../../../components/TextField';
+import { TextField } from '../../../components/TextField';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { usePreferenceStore } from '../../../hooks/useStores';
 import { MeasurementField } from './MeasurementField';

@@ -1,9 +1,9 @@
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
-import { getMeasurementName } from '../../../components/FailureList';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { useUnitSystem } from '../../../hooks/useStores';
+import { getMeasurementName } from '../../../utils/describeFailure';
 import { formatCount, formatHeight, formatWeight } from '../../../utils/formatNumbers';
 import { capitalizeText, joinDetails } from '../../../utils/formatText';
 

@@ -9,7 +9,7 @@ import { RADII, SPACING } from '../../../styles/tokens';
 import { describeFailure } from '../../../utils/describeFailure';
 import { selectMainFailures } from '../../../utils/selectMainFailures';
 
-function describeObstacle(failure, unitSystem) {
+function summarizeFailure(failure, unitSystem) {
   if (failure.rule !== 'minAge') return describeFailure(failure, unitSystem);
   return `${failure.member.nickname} is under the minimum age of ${failure.limit}.`;
 }
@@ -28,7 +28,7 @@ export function PartialMatchRow({ match, participantCount, days }) {
             {`${eligibleMembers.length} of ${participantCount} can go. `}
           </ThemedText>
           {selectMainFailures(failures)
-            .map((failure) => describeObstacle(failure, unitSystem))
+            .map((failure) => summarizeFailure(failure, unitSystem))
             .join(' ')}
         </ThemedText>
         <MeasurementLinks failures={failures} />

@@ -2,7 +2,7 @@ import { Button } from '../../../components/Button';
 import { FooterFigure } from '../../../components/FooterFigure';
 import { LeftOutNotice } from '../../../components/LeftOutNotice';
 import { ScreenIntro } from '../../../components/ScreenIntro';
-import { ScrollBody } from '../../../components/StackScreen';
+import { ScrollBody } from '../../../components/ScrollBody';
 import { TripDatesFields } from '../../../components/TripDatesFields';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useMatchesDuring } from '../../../hooks/useMatches';

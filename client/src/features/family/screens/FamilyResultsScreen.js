@@ -1,16 +1,14 @@
-import { selectActivities } from '@kakou/core';
-import { useMemo, useState } from 'react';
-import { Button } from '../../../components/Button';
+import { useState } from 'react';
 import { CategoryChips } from '../../../components/CategoryChips';
 import { IconButton } from '../../../components/IconButton';
 import { MessageView } from '../../../components/MessageView';
 import { NoGroupMessage } from '../../../components/NoGroupMessage';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { PlaceList } from '../../../components/PlaceList';
-import { ScrollBody } from '../../../components/StackScreen';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { useActivityList } from '../../../hooks/useActivityList';
 import { useMatches } from '../../../hooks/useMatches';
-import { useNearMeOrder } from '../../../hooks/useNearMeOrder';
-import { useCatalogIndex, useMembers } from '../../../hooks/useStores';
+import { useMembers } from '../../../hooks/useStores';
 import { ResultsSummary } from '../components/ResultsSummary';
 import { StepScreen } from '../components/StepScreen';
 
@@ -34,19 +32,9 @@ export function FamilyResultsScreen({ navigation }) {
 }
 
 function ResultsList({ onChangeGroup }) {
-  const catalogIndex = useCatalogIndex();
   const matches = useMatches();
   const [category, setCategory] = useState(null);
-  const places = useNearMeOrder(
-    useMemo(() => {
-      // The curator's order puts the best-known places first.
-      const { optionsByPlaceId } = matches;
-      const orderedPlaces = catalogIndex.catalog.places.filter(({ id }) =>
-        optionsByPlaceId.has(id),
-      );
-      return selectActivities(catalogIndex, { places: orderedPlaces, optionsByPlaceId, category });
-    }, [catalogIndex, matches, category]),
-  );
+  const places = useActivityList({ matches, category });
   const hasMatches = matches.places.length > 0;
 
   const emptyView = hasMatches ? (
@@ -58,7 +46,13 @@ function ResultsList({ onChangeGroup }) {
       onAction={() => setCategory(null)}
     />
   ) : (
-    <Button label="Change group or dates" variant="primary" onPress={onChangeGroup} />
+    <MessageView
+      scene="tide-pools"
+      title="Try it another way"
+      text="Leave someone out above, or check your group and dates."
+      actionLabel="Change group or dates"
+      onAction={onChangeGroup}
+    />
   );
 
   return (

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ScrollBody, StackScreen } from '../../../components/StackScreen';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { StackScreen } from '../../../components/StackScreen';
 import { useFormScreen } from '../../../hooks/useFormScreen';
 import { useServices } from '../../../hooks/useServices';
 import { useGroupStore, useUnitSystem } from '../../../hooks/useStores';

@@ -5,7 +5,7 @@ import { NearMeNotice } from '../../../components/NearMe';
 import { PlaceList } from '../../../components/PlaceList';
 import { ResultCount } from '../../../components/ResultCount';
 import { useNearMeOrder } from '../../../hooks/useNearMeOrder';
-import { useCatalogIndex, useDeviceStore, useLocationStore } from '../../../hooks/useStores';
+import { useCatalogIndex, useDeviceStore } from '../../../hooks/useStores';
 import { NO_FOOD_FILTERS } from '../../../stores/filterStore';
 import { formatCount } from '../../../utils/formatNumbers';
 import { FoodFilterChips } from './FoodFilterChips';
@@ -13,7 +13,7 @@ import { FoodFilterChips } from './FoodFilterChips';
 export function FoodList({ filters, onChangeFilters }) {
   const catalogIndex = useCatalogIndex();
   const openAt = useDeviceStore((state) => (filters.isOpenNow ? state.now : null));
-  const isNearMeOn = useLocationStore((state) => state.position !== null);
+
   const places = useNearMeOrder(
     useMemo(
       () => selectFoodPlaces(catalogIndex, { ...filters, openAt }),
@@ -36,7 +36,7 @@ export function FoodList({ filters, onChangeFilters }) {
     <PlaceList
       isInTab
       places={places}
-      scrollResetKey={`${filters.isOpenNow} ${isNearMeOn}`}
+      scrollResetKey={filters.isOpenNow}
       header={
         <>
           <FoodFilterChips filters={filters} onChange={onChangeFilters} />
@@ -47,6 +47,7 @@ export function FoodList({ filters, onChangeFilters }) {
       emptyView={
         <MessageView
           scene="shave-ice"
+          isPictureOptional
           title="Nothing on the menu"
           text="No place matches all of these filters."
           actionLabel="Clear filters"

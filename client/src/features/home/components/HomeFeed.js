@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { RefreshControl } from 'react-native';
 import { RowGroup } from '../../../components/Card';
 import { LeftOutNotice } from '../../../components/LeftOutNotice';
 import { ListRow } from '../../../components/ListRow';
+import { ScrollBody } from '../../../components/ScrollBody';
 import { Section } from '../../../components/Section';
-import { ScrollBody } from '../../../components/StackScreen';
 import { useBottomInsets } from '../../../hooks/useBottomInsets';
 import { useCatalogRefresh } from '../../../hooks/useCatalogRefresh';
 import { useMatches } from '../../../hooks/useMatches';
@@ -28,6 +29,8 @@ export function HomeFeed() {
   const updateActivityFilters = useFilterStore((state) => state.updateActivityFilters);
   const savePreference = usePreferenceStore((state) => state.savePreference);
   const runAction = useRunAction();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   // Home counts only what fits the group, so the list that it opens does too.
   function openActivities(filters) {
@@ -37,7 +40,11 @@ export function HomeFeed() {
   }
 
   return (
-    <ScrollBody bottomInset={aboveTabBar} refreshControl={<RefreshControl {...refreshProps} />}>
+    <ScrollBody
+      ref={scrollRef}
+      bottomInset={aboveTabBar}
+      refreshControl={<RefreshControl {...refreshProps} />}
+    >
       <Shortcuts />
       <TripCard matchCount={matches.places.length} />
       <LeftOutNotice />

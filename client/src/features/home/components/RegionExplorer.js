@@ -20,6 +20,9 @@ export function RegionExplorer({ places, onSelect }) {
   const styles = useStyles();
   return (
     <Section title="Explore by region">
+      <ThemedText variant="secondary" color="secondary" style={styles.caption}>
+        Activities for you in each part of the island
+      </ThemedText>
       <IslandMap style={styles.map}>
         {Object.entries(REGION_NAMES).map(([region, name]) => {
           const count = places.filter((place) => place.region === region).length;
@@ -46,6 +49,7 @@ export function RegionExplorer({ places, onSelect }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  caption: { marginTop: -SPACING.md },
   map: { borderRadius: RADII.card, backgroundColor: colors.sea, overflow: 'hidden' },
   label: {
     alignItems: 'center',

@@ -8,6 +8,7 @@ import { Row } from '../../../components/Row';
 import { SceneImage } from '../../../components/SceneImage';
 import { ThemedText } from '../../../components/ThemedText';
 import { Touchable } from '../../../components/Touchable';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useParticipants } from '../../../hooks/useParticipants';
 import { useTrip } from '../../../hooks/useStores';
 import { createStylesHook, useTheme } from '../../../hooks/useTheme';
@@ -23,16 +24,17 @@ export function TripCard({ matchCount }) {
   const navigation = useNavigation();
   const participants = useParticipants();
   const trip = useTrip();
+  const isShortScreen = useIsShortScreen();
   const hasGroup = participants.length > 0;
 
   return (
     <View style={styles.card}>
-      <View style={styles.hero}>
+      <View style={[styles.hero, isShortScreen && styles.shortHero]}>
         <SceneImage scene="coast-sail" style={StyleSheet.absoluteFill} />
         <LinearGradient
           colors={[colors.scrim, colors.scrimClear]}
           start={{ x: 0.1, y: 0.8 }}
-          end={{ x: 0.85, y: 0.3 }}
+          end={{ x: 0.72, y: 0.42 }}
           style={StyleSheet.absoluteFill}
         />
         <Row isSpread>
@@ -48,13 +50,13 @@ export function TripCard({ matchCount }) {
               onPress={() => navigation.navigate('FamilyGroup')}
               style={styles.group}
             >
-              <AvatarStack members={participants} size={32} />
+              <AvatarStack members={participants} size={isShortScreen ? 26 : 32} />
             </Touchable>
           )}
         </Row>
-        <View style={styles.pitch}>
+        <View style={styles.callToAction}>
           <ThemedText
-            variant="header"
+            variant={isShortScreen ? 'section' : 'header'}
             color="onHeader"
             maxFontSizeMultiplier={1.4}
             style={styles.title}
@@ -84,7 +86,8 @@ const useStyles = createStylesHook((colors) => ({
     padding: SPACING.lg - 2,
     backgroundColor: colors.header,
   },
-  group: { justifyContent: 'center' },
-  pitch: { gap: SPACING.sm + 2 },
+  shortHero: { minHeight: 0, gap: SPACING.sm },
+  group: { alignItems: 'flex-end', justifyContent: 'center' },
+  callToAction: { gap: SPACING.sm + 2 },
   title: { maxWidth: '60%' },
 }));

@@ -9,7 +9,7 @@ const CAROUSEL_LENGTH = 8;
 /** Takes the first places that pass `isCandidate`, skipping any that would repeat a picture. */
 function pickHighlights(catalogIndex, days, isCandidate) {
   const placesByPicture = new Map();
-  for (const place of catalogIndex.catalog.places) {
+  for (const place of catalogIndex.places) {
     if (placesByPicture.size === CAROUSEL_LENGTH) break;
     if (place.status !== 'open' || !isCandidate(place)) continue;
     if (listHazardsInSeason(catalogIndex, { placeId: place.id, days }).length > 0) continue;

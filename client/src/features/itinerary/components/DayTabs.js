@@ -8,25 +8,22 @@ import { createStylesHook } from '../../../hooks/useTheme';
 import { RADII, SPACING } from '../../../styles/tokens';
 import { formatLongDate, formatShortDate, formatShortWeekday } from '../../../utils/formatDates';
 import { formatCount } from '../../../utils/formatNumbers';
+import { getTabPositionHint } from '../../../utils/getTabPositionHint';
 
 const TAB_WIDTH = 72;
 const MAX_DOT_COUNT = 4;
 
-export function hasChangedStop(day) {
-  return day.stops.some(({ changes }) => changes.length > 0);
-}
-
-function DayTab({ day, isSelected, onPress }) {
+function DayTab({ day, isSelected, ...touchableProps }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
-  const isChanged = hasChangedStop(day);
+  const isChanged = day.changedStopCount > 0;
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
       aria-label={`${formatLongDate(day.date)}, ${formatCount(day.stops.length, 'stop')}${isChanged ? ', needs a look' : ''}`}
-      onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}
+      {...touchableProps}
     >
       <ThemedText
         variant="badge"
@@ -70,10 +67,11 @@ export function DayTabs({ days, selectedDay, onSelect }) {
       style={styles.scroller}
       contentContainerStyle={styles.tabs}
     >
-      {days.map((day) => (
+      {days.map((day, dayIndex) => (
         <DayTab
           key={day.date}
           day={day}
+          accessibilityHint={getTabPositionHint(dayIndex, days.length)}
           isSelected={day === selectedDay}
           onPress={() => onSelect(day.date)}
         />

@@ -62,7 +62,7 @@ export function StopCard({ evaluation }) {
   const navigation = useNavigation();
   const unitSystem = useUnitSystem();
   const { acceptChanges, removeStop } = useStopActions();
-  const { stop, place, participants, changes, warnings } = evaluation;
+  const { stop, place, participants, changes } = evaluation;
   const name = getStopName(evaluation);
   const isAcceptable = changes.every(({ type }) => ACCEPTABLE_CHANGE_TYPES.includes(type));
 
@@ -78,7 +78,7 @@ export function StopCard({ evaluation }) {
           onAction={() => acceptChanges(evaluation)}
         />
       )}
-      <StopWarnings warnings={warnings} />
+      <StopWarnings evaluation={evaluation} />
       <View>
         <Divider />
         <Row isSpread style={styles.footer}>
@@ -103,7 +103,7 @@ export function StopCard({ evaluation }) {
             <TextButton
               label="Remove"
               icon="trash-outline"
-              color="error"
+              color="secondary"
               aria-label={`Remove ${name}`}
               onPress={() => removeStop(evaluation)}
             />

@@ -1,4 +1,5 @@
 import { createDay } from '@kakou/core';
+import { Badge } from '../../../components/Badge';
 import { RowGroup } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { FailureList, MeasurementLinks } from '../../../components/FailureList';
@@ -10,8 +11,8 @@ import { Section } from '../../../components/Section';
 import { useMembers } from '../../../hooks/useStores';
 import { describeSchedule } from '../../../utils/describePlace';
 import { formatShortDate, formatShortWeekday, formatTime } from '../../../utils/formatDates';
-import { formatFare } from '../../../utils/formatNumbers';
-import { StopWarnings } from './StopWarnings';
+import { formatFare, formatPeopleCount } from '../../../utils/formatNumbers';
+import { selectMainFailures } from '../../../utils/selectMainFailures';
 
 /** `draft` is the result of useStopDraft. */
 export function StopFields({ draft }) {
@@ -23,19 +24,29 @@ export function StopFields({ draft }) {
       {comparisons.length > 0 && (
         <Section title="Operator">
           <RowGroup>
-            {comparisons.map(({ offering }) => (
+            {comparisons.map(({ offering, failures }) => (
               <RadioRow
                 key={offering.id}
                 title={offering.providerName}
                 subtitle={`${formatFare(offering.adultPrice)} · ${describeSchedule(offering)}`}
                 isSelected={offering === draft.offering}
                 onPress={() => updateChoices({ offeringId: offering.id })}
-              />
+              >
+                {failures.length > 0 && (
+                  <Row>
+                    <Badge
+                      tone="warning"
+                      icon="people"
+                      label={`Leaves out ${formatPeopleCount(selectMainFailures(failures).length)}`}
+                    />
+                  </Row>
+                )}
+              </RadioRow>
             ))}
           </RowGroup>
         </Section>
       )}
-      <Section title="Who goes">
+      <Section title="Who’s going?">
         <MemberToggles
           members={members}
           excludedIds={draft.excludedIds}
@@ -80,7 +91,6 @@ export function StopFields({ draft }) {
               />
             ))}
           </Row>
-          <StopWarnings warnings={draft.evaluation.warnings} />
         </Section>
       )}
     </>

@@ -2,10 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { IconText } from '../../../components/IconText';
 import { SPACING } from '../../../styles/tokens';
 
-function describeWarning({ type, otherStop, advisory }) {
+function describeWarning({ type, otherStop, advisory }, stop) {
   switch (type) {
     case 'overlap':
-      return { icon: 'time', color: 'warning', text: `Overlaps with ${otherStop.placeName}` };
+      return {
+        icon: 'time',
+        color: 'warning',
+        text:
+          otherStop.placeId === stop.placeId
+            ? 'Already in your trip at this time'
+            : `Overlaps with ${otherStop.placeName}`,
+      };
     case 'hazard':
       return { icon: 'warning', color: 'error', text: advisory.title };
     case 'reservation':
@@ -17,19 +24,21 @@ function describeWarning({ type, otherStop, advisory }) {
   }
 }
 
-export function StopWarnings({ warnings }) {
+export function StopWarnings({ evaluation: { stop, warnings } }) {
   if (warnings.length === 0) return null;
   return (
     <View style={styles.warnings}>
-      {warnings.map(describeWarning).map(({ icon, color, text }, warningIndex) => (
-        <IconText key={warningIndex} icon={icon} color={color} weight="semibold">
-          {text}
-        </IconText>
-      ))}
+      {warnings
+        .map((warning) => describeWarning(warning, stop))
+        .map(({ icon, color, text }, warningIndex) => (
+          <IconText key={warningIndex} icon={icon} color={color} weight="semibold">
+            {text}
+          </IconText>
+        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  warnings: { gap: SPACING.xs },
+  warnings: { width: '100%', gap: SPACING.xs },
 });

@@ -4,8 +4,8 @@ import { useItineraryStore } from '../../../hooks/useStores';
 import { getStopName } from '../describeStop';
 
 /** Returns the stop as it stands now, so that its price and people no longer count as changed. */
-export function getCurrentStop({ stop, participants, cost }) {
-  return { ...stop, memberIds: participants.map(({ id }) => id), plannedTotal: cost };
+export function createAcceptedStop({ stop, participants, ownCost }) {
+  return { ...stop, memberIds: participants.map(({ id }) => id), plannedTotal: ownCost };
 }
 
 export function useStopActions() {
@@ -20,7 +20,7 @@ export function useStopActions() {
 
   return {
     offerRestore,
-    acceptChanges: (evaluation) => runAction(() => saveStop(getCurrentStop(evaluation))),
+    acceptChanges: (evaluation) => runAction(() => saveStop(createAcceptedStop(evaluation))),
     async removeStop(evaluation) {
       if (await runAction(() => deleteStop(evaluation.stop.id))) {
         offerRestore(`Removed ${getStopName(evaluation)}`, evaluation.stop);

@@ -15,6 +15,7 @@ import {
   useToday,
   useTrip,
 } from '../../../hooks/useStores';
+import { compareByExcludedCount } from '../../../utils/selectMainFailures';
 
 // Offered where neither departures nor opening hours limit the time: 6 am to 8 pm.
 const DAYTIME_HOURS = Array.from({ length: 15 }, (_, index) =>
@@ -25,7 +26,7 @@ function chooseOffering(comparisons, offeringId) {
   const comparison =
     comparisons.find(({ offering }) => offering.id === offeringId) ??
     comparisons.find(({ isBest }) => isBest) ??
-    comparisons.find(({ runsDuringTrip }) => runsDuringTrip) ??
+    comparisons.filter(({ runsDuringTrip }) => runsDuringTrip).sort(compareByExcludedCount)[0] ??
     comparisons[0];
   return comparison?.offering ?? null;
 }
@@ -64,9 +65,11 @@ export function useStopDraft({ place, offeringId, stopId }) {
 
   const [savedStop] = useState(() => stops.find((stop) => stop.id === stopId));
   const [id] = useState(() => stopId ?? ids.createUuid());
-  const [choices, setChoices] = useState(() =>
+  const [initialChoices] = useState(() =>
     savedStop ? getStopChoices(savedStop, members) : { offeringId, date: planningDate },
   );
+
+  const [choices, setChoices] = useState(initialChoices);
 
   const offering = chooseOffering(comparisons, choices.offeringId);
   const stopKey = { placeId: place.id, offeringId: offering?.id ?? null };
@@ -106,6 +109,7 @@ export function useStopDraft({ place, offeringId, stopId }) {
 
   return {
     savedStop,
+    hasChanges: choices !== initialChoices,
     comparisons,
     offering,
     groupFailures,

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
-import { ScrollBody, StackScreen } from '../../../components/StackScreen';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { StackScreen } from '../../../components/StackScreen';
 import { ThemedText } from '../../../components/ThemedText';
 import { useItinerary } from '../../../hooks/useItinerary';
 import { useLinks } from '../../../hooks/useLinks';
@@ -10,9 +11,13 @@ import { describeChangedStopCount, describeCost } from '../../../utils/describeC
 import { formatShortDate, formatTripDates } from '../../../utils/formatDates';
 import { formatCount } from '../../../utils/formatNumbers';
 import { DayPlan } from '../components/DayPlan';
-import { DayTabs, hasChangedStop } from '../components/DayTabs';
+import { DayTabs } from '../components/DayTabs';
 import { NoTripMessage } from '../components/NoTripMessage';
 import { createDayShareText } from '../describeStop';
+
+function hasChangedStop(day) {
+  return day.changedStopCount > 0;
+}
 
 function findOpeningDay(days, today) {
   return (

@@ -3,7 +3,8 @@ import { Button } from '../../../components/Button';
 import { FooterFigure } from '../../../components/FooterFigure';
 import { NoGroupMessage } from '../../../components/NoGroupMessage';
 import { PlaceGate } from '../../../components/PlaceGate';
-import { ScrollBody, StackScreen } from '../../../components/StackScreen';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { StackScreen } from '../../../components/StackScreen';
 import { useFormScreen } from '../../../hooks/useFormScreen';
 import { useItineraryStore, useMembers, useShowToast, useTrip } from '../../../hooks/useStores';
 import { formatShortDate } from '../../../utils/formatDates';
@@ -11,12 +12,13 @@ import { formatPeopleCount } from '../../../utils/formatNumbers';
 import { joinNicknames } from '../../../utils/formatText';
 import { NoTripMessage } from '../components/NoTripMessage';
 import { StopFields } from '../components/StopFields';
+import { StopWarnings } from '../components/StopWarnings';
 import { describeStopCost } from '../describeStop';
-import { getCurrentStop, useStopActions } from '../hooks/useStopActions';
+import { createAcceptedStop, useStopActions } from '../hooks/useStopActions';
 import { useStopDraft } from '../hooks/useStopDraft';
 
 /** Returns why the stop cannot be saved, or null. */
-function findObstacle({ participants }, groupFailures) {
+function getValidationError({ participants }, groupFailures) {
   if (participants.length === 0) return 'Choose who goes.';
   const ineligibleMembers = participants.filter((member) =>
     groupFailures.some((failure) => failure.member === member),
@@ -42,14 +44,14 @@ function StopForm({ place, offeringId, stopId }) {
   const saveStop = useItineraryStore((state) => state.saveStop);
   const showToast = useShowToast();
   const { offerRestore } = useStopActions();
-  const { isSaving, submitForm } = useFormScreen({ hasChanges: false });
   const draft = useStopDraft({ place, offeringId, stopId });
+  const { isSaving, submitForm } = useFormScreen({ hasChanges: draft.hasChanges });
   const { evaluation, savedStop, date } = draft;
 
   async function handleSave() {
-    const obstacle = findObstacle(evaluation, draft.groupFailures);
-    if (obstacle) showToast({ message: obstacle, isError: true });
-    else if (await submitForm(() => saveStop(getCurrentStop(evaluation)))) confirmSave();
+    const validationError = getValidationError(evaluation, draft.groupFailures);
+    if (validationError) showToast({ message: validationError, isError: true });
+    else if (await submitForm(() => saveStop(createAcceptedStop(evaluation)))) confirmSave();
   }
 
   function confirmSave() {
@@ -63,12 +65,13 @@ function StopForm({ place, offeringId, stopId }) {
     showToast({
       message: `Added to ${formatShortDate(date)}`,
       actionLabel: 'View',
-      onAction: () => navigation.navigate('Itinerary', { date }),
+      onAction: () => navigation.navigate('Itinerary', { date }, { pop: true }),
     });
   }
 
   const footer = hasGroup && evaluation && (
     <>
+      <StopWarnings evaluation={evaluation} />
       <FooterFigure
         figure={describeStopCost(evaluation)}
         caption={`for ${formatPeopleCount(evaluation.participants.length)}`}

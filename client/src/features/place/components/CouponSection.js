@@ -7,7 +7,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { useCatalogIndex, useToday } from '../../../hooks/useStores';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { RADII, SPACING } from '../../../styles/tokens';
-import { describeCoupon, describeSaving } from '../../../utils/describePlace';
+import { describeCoupon, describeSaving } from '../../../utils/describeCoupon';
 
 export function CouponSection({ place }) {
   const styles = useStyles();
@@ -20,7 +20,7 @@ export function CouponSection({ place }) {
       {coupons.map((coupon) => (
         <View key={coupon.id} style={styles.coupon}>
           <ThemedText variant="rowTitle" weight="bold" color="warning">
-            {describeSaving(coupon) ?? 'Special offer'}
+            {describeSaving(coupon)}
           </ThemedText>
           <ThemedText selectable>{describeCoupon(catalogIndex, coupon)}</ThemedText>
           <Row gap="xs" style={styles.badges}>

@@ -1,11 +1,11 @@
-import { compareStrings, createDay } from '@kakou/core';
+import { compareStrings, createDay, WEEKDAY_NAMES } from '@kakou/core';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { ThemedText } from '../../../components/ThemedText';
 import { useCatalogIndex, useToday } from '../../../hooks/useStores';
 import { SPACING } from '../../../styles/tokens';
-import { formatShortTime, WEEKDAY_NAMES, WEEKDAYS_FROM_MONDAY } from '../../../utils/formatDates';
+import { formatShortTime, WEEKDAYS_FROM_MONDAY } from '../../../utils/formatDates';
 
 function describePeriods(periods, weekday) {
   const texts = periods

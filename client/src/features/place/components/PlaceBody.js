@@ -19,7 +19,7 @@ import { HoursSection } from './HoursSection';
 import { LimitsSection } from './LimitsSection';
 import { PlaceFacts } from './PlaceFacts';
 import { PlaceHeading } from './PlaceHeading';
-import { PlaceNotices } from './PlaceNotices';
+import { OtherNotices, UrgentNotices } from './PlaceNotices';
 import { PriceTable } from './PriceTable';
 import { VideoSection } from './VideoSection';
 
@@ -37,7 +37,7 @@ export function PlaceBody({ place }) {
     <View style={styles.body}>
       <PlaceHeading place={place} />
       <OfflineBanner style={styles.offlineBanner} />
-      <PlaceNotices place={place} />
+      <UrgentNotices place={place} />
       <PlaceFacts place={place} />
       {place.description ? <ThemedText>{place.description}</ThemedText> : null}
       <Row>
@@ -64,9 +64,10 @@ export function PlaceBody({ place }) {
       <HoursSection place={place} />
       {place.tips ? (
         <Section title="Tips">
-          <Notice icon="bulb-outline" lines={[place.tips]} />
+          <Notice tone="neutral" icon="bulb-outline" lines={[place.tips]} />
         </Section>
       ) : null}
+      <OtherNotices place={place} />
       <LimitsSection place={place} />
       <VideoSection place={place} />
       <IconText icon={place.verifiedOn ? 'checkmark-done' : 'information-circle-outline'}>

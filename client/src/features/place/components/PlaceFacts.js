@@ -69,7 +69,7 @@ export function PlaceFacts({ place }) {
     { icon: 'car-outline', label: 'Road', value: ROAD_TYPE_NAMES[place.roadType] },
   ].filter(({ value }) => value);
 
-  // A paved road is the least useful fact, so it gives way rather than start a second row.
+  // A paved road is the least useful fact, so it is omitted rather than start a second row.
   const shownFacts = place.roadType === 'paved' ? facts.slice(0, 3) : facts;
 
   return (
@@ -99,7 +99,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: 2,
     padding: SPACING.md,
     borderRadius: RADII.control,
-    backgroundColor: colors.background,
+    backgroundColor: colors.tile,
   },
   halfWidthFact: { minWidth: '45%' },
 }));

@@ -1,6 +1,7 @@
-import { listFareBands } from '@kakou/core';
+import { isMeasurementNeeded, listFareBands } from '@kakou/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { Badge } from '../../../components/Badge';
 import { RowGroup } from '../../../components/Card';
 import { IconText } from '../../../components/IconText';
 import { Row } from '../../../components/Row';
@@ -14,6 +15,20 @@ import { SPACING } from '../../../styles/tokens';
 import { describeSchedule } from '../../../utils/describePlace';
 import { formatFare } from '../../../utils/formatNumbers';
 import { joinDetails } from '../../../utils/formatText';
+
+function FitBadge({ isBest, failures }) {
+  const hasExcludedMember = !failures.every(isMeasurementNeeded);
+  if (!isBest && !hasExcludedMember) return null;
+  return (
+    <Row>
+      {isBest ? (
+        <Badge tone="success" icon="checkmark-circle" label="Best for your group" />
+      ) : (
+        <Badge tone="error" icon="close-circle" label="Not for everyone" />
+      )}
+    </Row>
+  );
+}
 
 export function PriceTable({ place }) {
   const styles = useStyles();
@@ -33,16 +48,19 @@ export function PriceTable({ place }) {
       onAction={openComparison}
     >
       <RowGroup style={styles.table}>
-        {comparisons.map(({ offering }) => {
+        {comparisons.map(({ offering, failures, isBest }) => {
           const bandTexts = listFareBands(catalogIndex, offering).map(
-            ({ maxAge, price }) => `To age ${maxAge}: ${formatFare(price)}`,
+            ({ maxAge, price }) => `Child to ${maxAge}: ${formatFare(price)}`,
           );
           return (
             <Touchable key={offering.id} onPress={openComparison} style={styles.row}>
               <Row isSpread>
                 <ThemedText variant="rowTitle">{offering.providerName}</ThemedText>
-                <ThemedText variant="rowTitle" weight="bold">
-                  {formatFare(offering.adultPrice)}
+                <ThemedText variant="secondary" color="secondary">
+                  <ThemedText variant="rowTitle" weight="bold">
+                    {formatFare(offering.adultPrice)}
+                  </ThemedText>
+                  {bandTexts.length > 0 ? ' adult' : ' each'}
                 </ThemedText>
               </Row>
               <View style={styles.details}>
@@ -51,6 +69,7 @@ export function PriceTable({ place }) {
                 )}
                 <IconText icon="time-outline">{describeSchedule(offering)}</IconText>
               </View>
+              {comparisons.length > 1 && <FitBadge isBest={isBest} failures={failures} />}
             </Touchable>
           );
         })}
@@ -60,7 +79,7 @@ export function PriceTable({ place }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  table: { backgroundColor: colors.background },
+  table: { backgroundColor: colors.tile },
   row: { gap: SPACING.xs, paddingVertical: SPACING.md },
   details: { gap: 2 },
 }));

@@ -7,7 +7,7 @@ import { useCatalogIndex, useTrip, useUnitSystem } from '../../../hooks/useStore
 import { describeFailure } from '../../../utils/describeFailure';
 import { formatTripDates } from '../../../utils/formatDates';
 import { joinWithAnd } from '../../../utils/formatText';
-import { selectMainFailures } from '../../../utils/selectMainFailures';
+import { compareByExcludedCount, selectMainFailures } from '../../../utils/selectMainFailures';
 
 const MAX_LINE_COUNT = 6;
 
@@ -50,15 +50,12 @@ function describePartialFit(evaluations, fittingCount) {
   return `${fittingCount} of ${evaluations.length} ${noun} ${fittingCount === 1 ? 'takes' : 'take'} everyone`;
 }
 
-function GroupNotice({ evaluations, hasHazard }) {
+function GroupNotice({ evaluations, hasHazard, isOpen }) {
   const unitSystem = useUnitSystem();
   const fittingCount = evaluations.filter(({ failures }) => failures.length === 0).length;
 
   if (fittingCount < evaluations.length) {
-    const [closest] = [...evaluations].sort(
-      (first, second) =>
-        selectMainFailures(first.failures).length - selectMainFailures(second.failures).length,
-    );
+    const [closest] = [...evaluations].sort(compareByExcludedCount);
     return (
       <Notice
         tone={fittingCount > 0 ? 'warning' : 'error'}
@@ -83,10 +80,12 @@ function GroupNotice({ evaluations, hasHazard }) {
     );
   }
   if (hasHazard) {
-    const lines = ['That doesn’t make it safe. Read the warning below.'];
+    const lines = ['That doesn’t make it safe. Read the warning above.'];
     return <Notice tone="neutral" icon="people" title="Everyone meets the limits" lines={lines} />;
   }
-  return <Notice tone="success" icon="people" title="Everyone meets the limits" />;
+  return (
+    <Notice tone={isOpen ? 'success' : 'neutral'} icon="people" title="Everyone meets the limits" />
+  );
 }
 
 function TripNotice({ evaluations, trip }) {
@@ -122,7 +121,11 @@ export function RestrictionBanner({ place, hasHazard }) {
   return (
     <>
       {members.length > 0 ? (
-        <GroupNotice evaluations={evaluations} hasHazard={hasHazard} />
+        <GroupNotice
+          evaluations={evaluations}
+          hasHazard={hasHazard}
+          isOpen={place.status === 'open'}
+        />
       ) : (
         <Notice
           tone="neutral"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlaceGate } from '../../../components/PlaceGate';
@@ -19,6 +19,16 @@ export function PlaceDetailScreen({ route }) {
   );
 }
 
+// Memoized, because the top bar's state changes in the middle of a scroll.
+const PlaceContent = memo(function PlaceContent({ place, galleryHeight }) {
+  return (
+    <>
+      <PhotoGallery place={place} height={galleryHeight} />
+      <PlaceBody place={place} />
+    </>
+  );
+});
+
 function PlaceDetail({ place }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -35,8 +45,7 @@ function PlaceDetail({ place }) {
           setIsPastGallery(nativeEvent.contentOffset.y > galleryEndOffset)
         }
       >
-        <PhotoGallery place={place} height={galleryHeight} />
-        <PlaceBody place={place} />
+        <PlaceContent place={place} galleryHeight={galleryHeight} />
       </ScrollView>
       <PlaceActions place={place} />
     </View>

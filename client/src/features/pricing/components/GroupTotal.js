@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { describeTripExpiry } from '../../../components/CouponDetails';
 import { ThemedText } from '../../../components/ThemedText';
 import { useParticipants } from '../../../hooks/useParticipants';
 import { useTrip } from '../../../hooks/useStores';
+import { describeTripExpiry } from '../../../utils/describeCoupon';
 import { formatFare, formatPrice, formatTotal } from '../../../utils/formatNumbers';
 import { joinDetails } from '../../../utils/formatText';
 

@@ -37,10 +37,10 @@ export function OfferingCard({ comparison }) {
       <OfferingFacts option={option} />
       <Divider />
       {!isMatch && (
-        <View style={styles.obstacles}>
+        <View style={styles.failures}>
           <FailureList failures={failures} />
           {!runsDuringTrip && (
-            <IconText icon="close-circle" color="error" weight="semibold">
+            <IconText icon="close-circle" iconColor="error" color="text">
               Doesn’t run on your dates.
             </IconText>
           )}
@@ -80,7 +80,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.card,
   },
   bestCard: { borderColor: colors.success },
-  obstacles: { gap: SPACING.xs },
+  failures: { gap: SPACING.xs },
   buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
   addButton: { width: 48, borderRadius: RADII.control },
 }));

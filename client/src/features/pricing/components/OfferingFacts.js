@@ -1,13 +1,13 @@
 import { listFareBands, listOfferingCoupons } from '@kakou/core';
 import { StyleSheet, View } from 'react-native';
-import { describeTripExpiry } from '../../../components/CouponDetails';
 import { IconText } from '../../../components/IconText';
 import { Row } from '../../../components/Row';
 import { ThemedText } from '../../../components/ThemedText';
 import { useCatalogIndex, useToday, useTrip, useUnitSystem } from '../../../hooks/useStores';
 import { SPACING } from '../../../styles/tokens';
+import { describeSaving, describeTripExpiry } from '../../../utils/describeCoupon';
 import { describeLimits } from '../../../utils/describeFailure';
-import { describeSaving, describeSchedule } from '../../../utils/describePlace';
+import { describeSchedule } from '../../../utils/describePlace';
 import { formatDuration } from '../../../utils/formatDates';
 import { formatFare } from '../../../utils/formatNumbers';
 import { joinDetails } from '../../../utils/formatText';
@@ -48,7 +48,7 @@ export function OfferingFacts({ option }) {
         {listOfferingCoupons(catalogIndex, { offering, today, trip }).map((coupon) => (
           <IconText key={coupon.id} icon="pricetag" color="warning" weight="semibold">
             {joinDetails([
-              describeSaving(coupon) ?? coupon.description,
+              describeSaving(coupon),
               coupon.code && `Code ${coupon.code}`,
               coupon.source === 'print' && 'Print coupon',
               describeTripExpiry(coupon, trip),

@@ -8,12 +8,13 @@ import { ParticipantPicker } from '../../../components/ParticipantPicker';
 import { SafetyBadges } from '../../../components/PlaceBadges';
 import { PlaceGate } from '../../../components/PlaceGate';
 import { Row } from '../../../components/Row';
-import { ScrollBody, StackScreen } from '../../../components/StackScreen';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { StackScreen } from '../../../components/StackScreen';
 import { ThemedText } from '../../../components/ThemedText';
 import { useComparisons } from '../../../hooks/useComparisons';
 import { useParticipants } from '../../../hooks/useParticipants';
 import { useVisitDays } from '../../../hooks/useVisitDays';
-import { formatCount } from '../../../utils/formatNumbers';
+import { formatCount, formatTotal } from '../../../utils/formatNumbers';
 import { OfferingCard } from '../components/OfferingCard';
 
 function describeAges(members) {
@@ -47,6 +48,7 @@ function Comparison({ place }) {
   const comparisons = useComparisons(place.id);
   const participants = useParticipants();
   const days = useVisitDays();
+  const best = comparisons.find(({ isBest }) => isBest);
 
   if (comparisons.length === 0) {
     return (
@@ -71,6 +73,15 @@ function Comparison({ place }) {
         />
       )}
       <ParticipantPicker />
+      {best && best !== comparisons[0] && (
+        <Notice
+          tone="success"
+          icon="checkmark-circle"
+          lines={[
+            `${best.offering.providerName} has the lowest total that fits: ${formatTotal(best.quote.total)}.`,
+          ]}
+        />
+      )}
       <Row isSpread>
         {participants.length > 0 && (
           <ThemedText variant="secondary" weight="semibold">

@@ -4,7 +4,7 @@ import { ThemedText } from '../../../components/ThemedText';
 
 const PRIVACY_PARAGRAPHS = [
   'Your group, dates, plans and notes are stored on this phone and are never sent to us. An iPhone backup can include them. Kākou has no ads and no tracking.',
-  'Your location is read only when you tap Near me, and stays on the phone.',
+  'Your location is read only while Near me is on, and stays on the phone.',
   'Your app store handles payment. Google Maps, YouTube, Vimeo and booking or review sites see a request only when you open them.',
 ];
 

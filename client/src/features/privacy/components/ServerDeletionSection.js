@@ -37,7 +37,7 @@ export function ServerDeletionSection() {
       {notice && <Notice {...notice} />}
       {request?.status !== 'acknowledged' && (
         <Button
-          label="Request server-side deletion"
+          label={notice ? 'Try sending now' : 'Request server-side deletion'}
           variant="subtle"
           icon="cloud-outline"
           isBusy={isSending}

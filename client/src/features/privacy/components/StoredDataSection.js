@@ -67,7 +67,7 @@ export function StoredDataSection() {
         onPress={handleDelete}
       />
       <ThemedText variant="secondary" color="secondary">
-        Your trial or pass and the downloaded guide stay.
+        You keep your trial or pass, and the guide.
       </ThemedText>
     </Section>
   );

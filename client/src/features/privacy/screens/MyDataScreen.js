@@ -1,4 +1,5 @@
-import { ScrollBody, StackScreen } from '../../../components/StackScreen';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { StackScreen } from '../../../components/StackScreen';
 import { CreditsSection, PrivacySection } from '../components/PrivacySection';
 import { ServerDeletionSection } from '../components/ServerDeletionSection';
 import { StoredDataSection } from '../components/StoredDataSection';

@@ -28,6 +28,7 @@ function DeleteHint() {
 }
 
 export function FavoriteRow({ favorite, days }) {
+  const styles = useStyles();
   const place = useCatalogIndex().getPlace(favorite.placeId);
   const removeFavorite = useRemoveFavorite();
   const swipeableRef = useRef(null);
@@ -53,8 +54,8 @@ export function FavoriteRow({ favorite, days }) {
           <NoteButton favorite={favorite} />
         </PlaceRow>
       ) : (
-        <Card>
-          <Row isSpread>
+        <Card style={styles.unlistedCard}>
+          <Row isSpread style={styles.unlistedTitle}>
             <ThemedText variant="rowTitle">{favorite.placeName}</ThemedText>
             <Badge tone="warning" icon="eye-off" label="No longer listed" />
           </Row>
@@ -66,6 +67,8 @@ export function FavoriteRow({ favorite, days }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  unlistedCard: { paddingHorizontal: SPACING.md - 2, paddingVertical: SPACING.md - 2 },
+  unlistedTitle: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
   deleteHint: {
     width: 104,
     marginLeft: SPACING.sm,

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ScreenIntro } from '../../../components/ScreenIntro';
-import { ScrollBody, StackScreen } from '../../../components/StackScreen';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { StackScreen } from '../../../components/StackScreen';
 import { TripDatesFields } from '../../../components/TripDatesFields';
 import { useFormScreen } from '../../../hooks/useFormScreen';
 import { useTripDraft } from '../../../hooks/useTripDraft';
