@@ -39,7 +39,6 @@ export function createCatalogIndex(catalog) {
   const getOfferings = createRowLookup(catalog.offerings, 'placeId');
   const getRestrictions = createRowLookup(catalog.restrictions, 'placeId');
   const getClosures = createRowLookup(catalog.closures, 'placeId');
-  const optionsByPlaceId = new Map();
 
   function createOption(placeId, offering) {
     const restrictions = selectApplicableRows(getRestrictions(placeId), offering);
@@ -55,16 +54,17 @@ export function createCatalogIndex(catalog) {
    * An option is one way to visit a place: `{ offering, limits, closures, hasRestrictionRow }`.
    * A place has one option per offering; without offerings, it has one whose `offering` is null.
    */
+  function createOptions(placeId) {
+    const offerings = getOfferings(placeId);
+    return (offerings.length > 0 ? offerings : [null]).map((offering) =>
+      createOption(placeId, offering),
+    );
+  }
+
+  const optionsByPlaceId = new Map(catalog.places.map(({ id }) => [id, createOptions(id)]));
+
   function getOptions(placeId) {
-    let options = optionsByPlaceId.get(placeId);
-    if (!options) {
-      const offerings = getOfferings(placeId);
-      options = (offerings.length > 0 ? offerings : [null]).map((offering) =>
-        createOption(placeId, offering),
-      );
-      optionsByPlaceId.set(placeId, options);
-    }
-    return options;
+    return optionsByPlaceId.get(placeId) ?? NO_ROWS;
   }
 
   /** Returns the option for `offeringId`; without such an offering, the one for the place itself. */
