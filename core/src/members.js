@@ -6,7 +6,7 @@ import {
   convertPoundsToKg,
 } from './units.js';
 
-export const MAX_NICKNAME_LENGTH = 30;
+const MAX_NICKNAME_LENGTH = 30;
 const MOBILITY_VALUES = ['full', 'limited', 'wheelchair'];
 
 const RANGE_MESSAGES = {

@@ -18,6 +18,7 @@ div:has(> input[role='switch']) > div:nth-child(2) {
   width: 27px !important;
   height: 27px !important;
   margin: 0 !important;
+  top: 2px;
   inset-inline-start: 2px !important;
   background-color: white !important;
 }

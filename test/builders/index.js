@@ -1,6 +1,6 @@
 import { createCatalogIndex, parseCatalog } from '@kakou/core';
 
-export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
+const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
 function createBuilder(defaults) {
   return (overrides) => ({ ...defaults, ...overrides });

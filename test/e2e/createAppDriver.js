@@ -42,6 +42,14 @@ export function createAppDriver(page, serverUrl) {
     setOffline: () => page.context().setOffline(true),
     setServerSwitches: (data) => page.request.put(`${serverUrl}/dev/switches`, { data }),
 
+    /** From now on, the app downloads the catalog with the collections of `getOverrides(catalog)`. */
+    overrideCatalog(getOverrides) {
+      return page.route('**/catalog', async (route) => {
+        const catalog = await (await route.fetch()).json();
+        await route.fulfill({ json: { ...catalog, ...getOverrides(catalog) } });
+      });
+    },
+
     /** Opens Home with a downloaded catalog, after storing `{ members, trip, favorites, stops }`. */
     async launchApp(visitorData) {
       await loadApp();

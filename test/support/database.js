@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
 /** Runs one statement on a connection of its own, and returns the rows. */
-export async function queryDatabase(databaseUrl, text, values) {
+async function queryDatabase(databaseUrl, text, values) {
   const client = new pg.Client({ connectionString: databaseUrl });
   await client.connect();
   try {

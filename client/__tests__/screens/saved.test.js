@@ -224,3 +224,24 @@ test('leads to Activities when nothing is saved', async () => {
 
   expect(screen.getByRole('tab', { name: 'Activities' })).toBeSelected();
 });
+
+test('one Undo restores two places that were swiped away in a row', async () => {
+  const pier = buildFavorite({ placeId: 'pier', placeName: 'Old Pier', note: 'at low tide' });
+  await openSaved([favoriteWithNote, pier]);
+  await swipeRow('Reef Cruise');
+  await swipeRow('Old Pier');
+
+  await pressButton('Undo');
+
+  expect(screen.getAllByText(/^(bring cash|at low tide)$/)).toHaveLength(2);
+});
+
+test('Undo stays for half a minute while a screen reader is on', async () => {
+  const services = await openSaved([favoriteWithNote]);
+  await runAndFlush(() => services.screenReader.setIsOn(true));
+  await swipeRow('Reef Cruise');
+
+  await advanceMinutes(services, 0.5);
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});

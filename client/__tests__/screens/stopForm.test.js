@@ -95,6 +95,22 @@ describe('days and times', () => {
     expect(screen.getByRole('radio', { name: 'Sun, Jun 2' })).toBeChecked();
   });
 
+  test('leaves out the days of the trip that have passed', async () => {
+    await openStopForm({ now: '2030-06-02T20:00:00Z' });
+
+    expect(listTexts(DAY_PATTERN)).toEqual(['Sun, Jun 2', 'Mon, Jun 3']);
+  });
+
+  test('asks before Back discards a choice', async () => {
+    const { dialogs } = await openStopForm();
+    dialogs.confirm.mockResolvedValue(false);
+    await pressControl('radio', 'Mon, Jun 3');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('radio', { name: 'Mon, Jun 3' })).toBeChecked();
+  });
+
   test('warns of an overlap before the stop is added', async () => {
     await openStopForm({ stops: [buildStop()] });
 

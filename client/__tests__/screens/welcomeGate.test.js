@@ -171,6 +171,12 @@ describe("Home's warning", () => {
     expect(screen.queryByText(/ends before your trip does/)).not.toBeOnTheScreen();
   });
 
+  test('advises waiting when a pass bought now would end before the trip', async () => {
+    await launchApp({ trip: buildTrip({ startDate: '2030-06-01', endDate: '2030-06-07' }) });
+
+    expect(screen.getByText(/get one shortly before you fly/)).toBeOnTheScreen();
+  });
+
   test('names the pass when that is too short as well', async () => {
     await launchWithTripUntil('2030-02-10');
 

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { useCatalogRefresh } from '../hooks/useCatalogRefresh';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { SPACING } from '../styles/tokens';
 
 // A changed filter starts a new list, so the rows on screen must not be held in position.
@@ -20,6 +21,7 @@ function Separator() {
 export function CardList({ header, emptyView, isInTab = false, scrollResetKey, ...listProps }) {
   const { aboveHomeBar, aboveTabBar } = useBottomInsets();
   const paddingBottom = isInTab ? aboveTabBar : aboveHomeBar + SPACING.md;
+  const isShortScreen = useIsShortScreen();
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -31,7 +33,9 @@ export function CardList({ header, emptyView, isInTab = false, scrollResetKey, .
     <FlashList
       ref={listRef}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={emptyView}
+      ListEmptyComponent={
+        <View style={!header && !isShortScreen && styles.loneMessage}>{emptyView}</View>
+      }
       ItemSeparatorComponent={Separator}
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
@@ -45,5 +49,6 @@ export function CardList({ header, emptyView, isInTab = false, scrollResetKey, .
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  loneMessage: { paddingTop: 96 },
   separator: { height: SPACING.md - 2 },
 });

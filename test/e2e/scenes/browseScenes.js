@@ -1,3 +1,5 @@
+import { parseCatalog } from '@kakou/core';
+import { buildCatalog } from '../../builders/index.js';
 import { CHANGED_STOPS, FAMILY, FAVORITES, LARGE_FAMILY } from './visitors.js';
 
 async function openHomeAt(app, text) {
@@ -58,6 +60,19 @@ export const BROWSE_SCENES = {
     await app.getControl('checkbox', 'Price level 4 of 4').click();
   },
   deals: (app) => openTab(app, 'Deals', FAMILY),
+  async 'deals-empty'(app) {
+    await app.overrideCatalog(() => ({ coupons: [] }));
+    await openTab(app, 'Deals');
+  },
+  async 'food-not-in-guide'(app) {
+    await app.overrideCatalog(() => parseCatalog(buildCatalog()));
+    await openTab(app, 'Food');
+  },
+  async 'tips-empty'(app) {
+    await app.overrideCatalog(() => ({ tips: [] }));
+    await app.launchApp();
+    await app.pressButton(/^Island tips/);
+  },
   'search-suggestions': (app) => searchGuide(app, ''),
   'search-results': (app) => searchGuide(app, 'kokee'),
   'search-no-match': (app) => searchGuide(app, 'ski lift'),

@@ -16,6 +16,18 @@ export const ITINERARY_SCENES = {
   'itinerary-free-day': (app) => openItinerary(app, FAMILY),
   itinerary: (app) => openItinerary(app, { ...FAMILY, stops: STOPS }),
   'itinerary-changes': (app) => openItinerary(app, { ...FAMILY, stops: CHANGED_STOPS }),
+  async 'itinerary-day-pass'(app) {
+    await openStopForm(app, 'Waimea Canyon Lookout', FAMILY);
+    await app.pressButton('Add to Dec 27');
+    await app.getText(/^Added to/).waitFor();
+    await app.returnToTabs();
+    await app.openPlace('Kalalau Lookout');
+    await app.pressButton('Add to trip');
+    await app.getText('Included').waitFor();
+    await app.pressButton('Add to Dec 27');
+    await app.pressButton('View');
+    await app.getText(/Paid at an earlier stop/).waitFor();
+  },
   async 'itinerary-undo'(app) {
     await openItinerary(app, { ...FAMILY, stops: STOPS });
     await app.pressButton('Remove Harbor Poke Counter');

@@ -26,6 +26,11 @@ export const PLACE_SCENES = {
     await openPlace(app, SAIL);
     await app.pressButton(/Play from YouTube/);
   },
+  async 'place-photos-unavailable'(app) {
+    await app.page.route('**/photos/*', (route) => route.abort());
+    await openPlace(app, SAIL);
+  },
+  'place-good-to-know': (app) => openPlaceAt(app, 'Waimea Canyon Lookout', /^State park fee$/),
   'place-hazard': (app) => openPlace(app, 'Kalalau Trail'),
   'place-free': (app) => openPlace(app, 'Lydgate Beach Park', {}),
   'place-many-failures': (app) => openPlace(app, 'Valley zipline course', LARGE_FAMILY),
@@ -48,11 +53,11 @@ export const PLACE_SCENES = {
   },
   async 'place-no-longer-listed'(app) {
     await openPlace(app, SAIL);
-    await app.page.route('**/catalog', async (route) => {
-      const catalog = await (await route.fetch()).json();
-      catalog.places.find(({ name }) => name === SAIL).status = 'permanentlyClosed';
-      await route.fulfill({ json: catalog });
-    });
+    await app.overrideCatalog(({ places }) => ({
+      places: places.map((place) =>
+        place.name === SAIL ? { ...place, status: 'permanentlyClosed' } : place,
+      ),
+    }));
     await app.page.evaluate(() => window.kakouDev.controls['Server: bump the version']());
     await app.setOffline();
     await app.getText(/^Offline/).waitFor();

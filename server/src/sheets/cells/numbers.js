@@ -10,7 +10,7 @@ const THOUSANDS_FORMATS = [
 const DOT_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2}\.\d{3}$/;
 
 /** Reads a number that never reaches 1,000, where a comma can only be a decimal separator. */
-export function parseSmallDecimal(text) {
+function parseSmallDecimal(text) {
   const { sign, digits } = splitSign(text);
   if (!PLAIN_NUMBER.test(digits)) throw new CellError('Expected a plain number');
   return new Decimal(sign + digits.replace(',', '.'));

@@ -38,7 +38,7 @@ function DealList({ onBrowse }) {
         <MessageView
           scene="market"
           title="No deals right now"
-          text="New coupons arrive with each update of the guide."
+          text="New coupons arrive with each update."
           actionLabel="Browse activities"
           onAction={onBrowse}
         />

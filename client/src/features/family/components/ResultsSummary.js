@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Chip } from '../../../components/Chip';
+import { StyleSheet } from 'react-native';
 import { FailureCounts } from '../../../components/FailureCounts';
 import { ParticipantPicker } from '../../../components/ParticipantPicker';
 import { Row } from '../../../components/Row';
 import { ScreenIntro } from '../../../components/ScreenIntro';
+import { TextButton } from '../../../components/TextButton';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useParticipants } from '../../../hooks/useParticipants';
 import { useTrip } from '../../../hooks/useStores';
+import { SPACING } from '../../../styles/tokens';
 import { describeGroupAndTrip, describeMatchCount } from '../../../utils/describeGroup';
 import { groupThousands } from '../../../utils/formatNumbers';
 import { usePartialMatches } from '../hooks/usePartialMatches';
@@ -29,16 +31,16 @@ export function ResultsSummary({ matchCount, failureCounts }) {
       <ScreenIntro title={title} text={describeGroupAndTrip(participants, trip)} />
       <ParticipantPicker />
       {hasFailures && (
-        <Row>
+        <Row gap="lg" style={styles.links}>
           {partialMatchCount > 0 && (
-            <Chip
+            <TextButton
               icon="people-outline"
               label={`Almost fits (${groupThousands(partialMatchCount)})`}
               onPress={() => navigation.navigate('AlmostFits')}
             />
           )}
           {hasMatches && (
-            <Chip
+            <TextButton
               icon={isExpanded ? 'chevron-up' : 'funnel-outline'}
               label="What’s ruled out"
               aria-expanded={isExpanded}
@@ -53,3 +55,7 @@ export function ResultsSummary({ matchCount, failureCounts }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { rowGap: 0, marginVertical: -SPACING.sm },
+});

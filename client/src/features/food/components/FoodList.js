@@ -4,6 +4,7 @@ import { MessageView } from '../../../components/MessageView';
 import { NearMeNotice } from '../../../components/NearMe';
 import { PlaceList } from '../../../components/PlaceList';
 import { ResultCount } from '../../../components/ResultCount';
+import { useCatalogRefresh } from '../../../hooks/useCatalogRefresh';
 import { useNearMeOrder } from '../../../hooks/useNearMeOrder';
 import { useCatalogIndex, useDeviceStore } from '../../../hooks/useStores';
 import { NO_FOOD_FILTERS } from '../../../stores/filterStore';
@@ -12,6 +13,7 @@ import { FoodFilterChips } from './FoodFilterChips';
 
 export function FoodList({ filters, onChangeFilters }) {
   const catalogIndex = useCatalogIndex();
+  const { refreshing, onRefresh } = useCatalogRefresh();
   const openAt = useDeviceStore((state) => (filters.isOpenNow ? state.now : null));
 
   const places = useNearMeOrder(
@@ -26,7 +28,10 @@ export function FoodList({ filters, onChangeFilters }) {
       <MessageView
         scene="plate-lunch"
         title="No places to eat yet"
-        text="They arrive with an update. Pull down to check for one."
+        text="They arrive with an update of the guide."
+        actionLabel="Check for an update"
+        isBusy={refreshing}
+        onAction={onRefresh}
       />
     );
     return <PlaceList isInTab places={places} emptyView={message} />;

@@ -33,8 +33,9 @@ export function TripCard({ matchCount }) {
         <SceneImage scene="coast-sail" style={StyleSheet.absoluteFill} />
         <LinearGradient
           colors={[colors.scrim, colors.scrimClear]}
-          start={{ x: 0.1, y: 0.8 }}
-          end={{ x: 0.72, y: 0.42 }}
+          locations={[0.15, 0.65]}
+          start={{ x: 0, y: 0.7 }}
+          end={{ x: 1, y: 0.3 }}
           style={StyleSheet.absoluteFill}
         />
         <Row isSpread>

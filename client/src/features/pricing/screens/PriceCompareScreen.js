@@ -77,9 +77,8 @@ function Comparison({ place }) {
         <Notice
           tone="success"
           icon="checkmark-circle"
-          lines={[
-            `${best.offering.providerName} has the lowest total that fits: ${formatTotal(best.quote.total)}.`,
-          ]}
+          title={`${best.offering.providerName} · ${formatTotal(best.quote.total)}`}
+          lines={['The lowest total that takes everyone']}
         />
       )}
       <Row isSpread>

@@ -20,7 +20,7 @@ const SCENES_BY_TOPIC = new Map([
   ['respect for the land', 'heiau'],
 ]);
 
-export function TipsScreen() {
+export function TipsScreen({ navigation }) {
   const { tips } = useCatalogIndex().catalog;
   const [selectedTopic, setSelectedTopic] = useState(null);
   const topics = [...new Set(tips.map((tip) => tip.topic))];
@@ -34,6 +34,8 @@ export function TipsScreen() {
             scene="park"
             title="No tips yet"
             text="They arrive with an update of the guide."
+            actionLabel="Go back"
+            onAction={() => navigation.goBack()}
           />
         ) : (
           <ChipScroller>
