@@ -1,4 +1,5 @@
 const MILES_PER_RADIAN = 3958.8;
+const FEET_PER_MILE = 5280;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the great-circle distance between two `{ lat, lng }` points. */
@@ -10,8 +11,12 @@ export function calculateDistanceMiles(from, to) {
 }
 
 export function sortByDistance(places, position) {
-  return places
-    .map((place) => ({ place, distance: calculateDistanceMiles(position, place) }))
-    .sort((first, second) => first.distance - second.distance)
-    .map(({ place }) => place);
+  // A typed array sorts without a comparator, which is slow without a JIT. Each key holds the
+  // distance in whole feet, with the place's index as its remainder.
+  const keys = Float64Array.from(
+    places,
+    (place, index) =>
+      Math.round(calculateDistanceMiles(position, place) * FEET_PER_MILE) * places.length + index,
+  );
+  return Array.from(keys.sort(), (key) => places[key % places.length]);
 }
