@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/exportPreview.js',
   fullyParallel: true,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -16,4 +16,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // A worker keeps each test file's copy of React Native, so it is restarted before it grows slow.
+  workerIdleMemoryLimit: '1GB',
+};

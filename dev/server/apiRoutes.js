@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import { z } from 'zod';
 import { CONNECTION_FAILURES, DOWNLOAD_FAILURES } from './failures.js';
 
@@ -10,10 +9,18 @@ function createReference(installId) {
   return hash.slice(0, 12).match(/.{4}/g).join('-');
 }
 
+/** Stays pending if the client disconnects first, so that nothing is sent and no timer remains. */
+function delayReply(reply, delayMs) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, delayMs);
+    reply.raw.once('close', () => clearTimeout(timer));
+  });
+}
+
 export async function registerApiRoutes(server, { state }) {
   server.addHook('preHandler', async (request, reply) => {
     const { delayMs, failure } = state.switches;
-    if (delayMs > 0) await setTimeout(delayMs, undefined, { ref: false });
+    if (delayMs > 0) await delayReply(reply, delayMs);
     reply.header('cache-control', 'no-cache');
     return CONNECTION_FAILURES[failure]?.(reply);
   });
