@@ -8,6 +8,8 @@ import { promisify } from 'node:util';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
+const PRELOAD_PATH = fileURLToPath(new URL('disableLanProbe.cjs', import.meta.url));
+
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 export const CLIENT_DIRECTORY = path.join(ROOT_DIRECTORY, 'client');
 
@@ -23,7 +25,8 @@ export function createTemporaryDirectory() {
 
 /** Runs Expo's CLI offline and resolves to its stdout. `environment` overrides the defaults. */
 export async function runExpo(args, { projectDirectory = CLIENT_DIRECTORY, environment } = {}) {
-  const { stdout } = await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...args], {
+  const nodeArgs = ['--require', PRELOAD_PATH, EXPO_CLI_PATH, ...args];
+  const { stdout } = await promisify(execFile)(process.execPath, nodeArgs, {
     cwd: projectDirectory,
     env: {
       ...process.env,
