@@ -33,6 +33,7 @@ test.each([
   ['a missing column', 'placeId,minAge\nreef,7\nreef,8', 1, 'required column is missing'],
   ['no header', 'reef,7,any', 1, 'No header row'],
   ['data above the header', `reef,7,any\n${HEADER}`, 1, 'above the header'],
+  ['a two-cell row above the header', `reef,,full\n${HEADER}`, 1, 'above the header'],
   ['a cell too many', `${HEADER}\nreef,7,5,any`, 2, "count is 4, but the header's is 3"],
   ['a cell too few', `${HEADER}\nreef,any`, 2, "count is 2, but the header's is 3"],
   ['a value under no header', `${HEADER},\nreef,7,any,120`, 2, 'no header'],
@@ -46,6 +47,14 @@ test.each([
   expect(issues.map(({ row, message }) => [row, message])).toEqual([
     [expectedRow, expect.stringContaining(expectedCause)],
   ]);
+});
+
+test('rejects a closure with only a start date above the header', async () => {
+  const issues = await collectIssues(
+    readFiles({ 'closures.csv': 'reef,2027-06-01,,\nplaceId,from,to,reason' }),
+  );
+
+  expect(issues).toMatchObject([{ row: 1, message: expect.stringContaining('above the header') }]);
 });
 
 test('reports cell, schema and reference problems of all sheets at once', async () => {

@@ -3,6 +3,11 @@ import { normalizeName } from './normalizeName.js';
 
 export const HEADER_SEARCH_ROW_COUNT = 20;
 const MAX_TITLE_CELL_COUNT = 2;
+// A row of these sheets is complete with two cells, so its cell count does not tell it from a title.
+const SHORTEST_ROW_COLUMNS = {
+  closures: ['placeId', 'from'],
+  restrictions: ['placeId', 'mobilityRequired'],
+};
 
 export function countKnownColumns(names, definition) {
   return new Set(
@@ -36,7 +41,11 @@ export function readHeader({ label, rows }, definition) {
   const names = getTexts(headerRow);
   const columns = names.map((name) => findColumn(name, definition));
   const issues = [
-    ...findRowsAboveHeader(rows.slice(0, headerIndex), bestScore),
+    ...findRowsAboveHeader(rows.slice(0, headerIndex), {
+      columns,
+      columnCount: bestScore,
+      definition,
+    }),
     ...findNameIssues(names, columns, definition).map((issue) => ({
       row: headerRow.rowNumber,
       ...issue,
@@ -52,16 +61,24 @@ export function readHeader({ label, rows }, definition) {
   };
 }
 
+function isShortestDataRow(row, columns, definition) {
+  const filledNames = getTexts(row).map((text, index) => text && columns[index]?.name);
+  return SHORTEST_ROW_COLUMNS[definition.name]?.every((name) => filledNames.includes(name));
+}
+
 /** Sorting a sheet together with its header moves data above it, where it would be lost. */
-function findRowsAboveHeader(rows, columnCount) {
+function findRowsAboveHeader(rows, { columns, columnCount, definition }) {
   const maxCellCount = Math.min(MAX_TITLE_CELL_COUNT, Math.max(1, columnCount - 1));
   return rows
-    .map((row) => ({ row: row.rowNumber, texts: getTexts(row).filter(Boolean) }))
-    .filter(({ texts }) => texts.length > maxCellCount)
+    .map((row) => ({ row, texts: getTexts(row).filter(Boolean) }))
+    .filter(
+      ({ row, texts }) =>
+        texts.length > maxCellCount || isShortestDataRow(row, columns, definition),
+    )
     .map(({ row, texts }) => ({
-      row,
+      row: row.rowNumber,
       value: texts.join(', '),
-      message: 'This row is above the header but has too many cells for a title. Move or delete it',
+      message: 'This row is above the header but looks like data, not a title. Move or delete it',
     }));
 }
 
