@@ -8,6 +8,7 @@ const BOUNDS = { west: -159.84, east: -159.24, north: 22.28, south: 21.82 };
 // At 22° north a degree of longitude is 0.927 of a degree of latitude, which gives this size.
 const WIDTH = 400;
 const HEIGHT = 331;
+export const ISLAND_ASPECT_RATIO = WIDTH / HEIGHT;
 const MARKER_BOX_SIZE = 160;
 
 function projectPoint({ lat, lng }) {
@@ -94,7 +95,7 @@ export function MapMarker({ lat, lng, children }) {
 }
 
 const styles = StyleSheet.create({
-  map: { aspectRatio: WIDTH / HEIGHT },
+  map: { aspectRatio: ISLAND_ASPECT_RATIO },
   marker: {
     position: 'absolute',
     width: MARKER_BOX_SIZE,

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
-import { IslandMap, MapMarker } from '../../../components/IslandMap';
+import { ISLAND_ASPECT_RATIO, IslandMap, MapMarker } from '../../../components/IslandMap';
 import { useServices } from '../../../hooks/useServices';
 import { createStylesHook } from '../../../hooks/useTheme';
-import { RADII } from '../../../styles/tokens';
+import { RADII, SPACING } from '../../../styles/tokens';
 
 const PIN_SIZE = 40;
 
@@ -14,6 +14,7 @@ export function DestinationMap({ place, isConnected }) {
   const styles = useStyles();
   const { MapView } = useServices();
   const { top } = useSafeAreaInsets();
+  const maxIslandHeight = (useWindowDimensions().width - 2 * SPACING.sm) / ISLAND_ASPECT_RATIO;
   const [status, setStatus] = useState('loading');
   const hasMap = isConnected && status !== 'failed';
 
@@ -36,7 +37,7 @@ export function DestinationMap({ place, isConnected }) {
           aria-label={`${place.name} on a drawing of Kauaʻi`}
           style={[styles.drawing, { paddingTop: top }]}
         >
-          <IslandMap style={styles.island}>
+          <IslandMap style={[styles.island, { maxHeight: maxIslandHeight }]}>
             <MapMarker lat={place.lat} lng={place.lng}>
               <Icon name="location" size={PIN_SIZE} color="error" style={styles.pin} />
             </MapMarker>
@@ -57,6 +58,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingBottom: RADII.sheet,
     backgroundColor: colors.sea,
   },
-  island: { height: '100%', maxHeight: 310 },
+  island: { height: '100%' },
   pin: { marginBottom: PIN_SIZE },
 }));

@@ -48,6 +48,7 @@ function ResultsList({ onChangeGroup }) {
   ) : (
     <MessageView
       scene="tide-pools"
+      isPictureOptional
       title="Try it another way"
       text="Leave someone out above, or check your group and dates."
       actionLabel="Change group or dates"

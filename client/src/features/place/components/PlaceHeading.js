@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { ChipScroller } from '../../../components/Chip';
 import { OpeningStatus } from '../../../components/OpeningStatus';
 import { ClosedBadge } from '../../../components/PlaceBadges';
 import { RatingLabel } from '../../../components/RatingLabel';
@@ -30,7 +31,7 @@ export function PlaceHeading({ place }) {
         {place.name}
       </ThemedText>
       {rankings.length > 0 && (
-        <Row style={styles.rankings}>
+        <ChipScroller style={styles.rankings} contentContainerStyle={styles.rankingsContent}>
           {rankings.map((ranking, rankingIndex) => (
             <Touchable
               key={rankingIndex}
@@ -41,7 +42,7 @@ export function PlaceHeading({ place }) {
               <RatingLabel {...ranking} />
             </Touchable>
           ))}
-        </Row>
+        </ChipScroller>
       )}
     </View>
   );
@@ -49,9 +50,9 @@ export function PlaceHeading({ place }) {
 
 const useStyles = createStylesHook((colors) => ({
   heading: { gap: 2 },
-  rankings: { marginTop: SPACING.sm },
+  rankings: { marginTop: SPACING.sm, marginHorizontal: -SPACING.xl },
+  rankingsContent: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
   ranking: {
-    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: SPACING.md - 2,
     borderRadius: RADII.sheet,
