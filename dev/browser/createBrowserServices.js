@@ -1,12 +1,12 @@
 import { appState } from '@kakou/client/src/services/appState';
 import { createCatalogApi } from '@kakou/client/src/services/catalogApi';
 import { clock } from '@kakou/client/src/services/clock';
-import { database } from '@kakou/client/src/services/database';
 import { errorReporter } from '@kakou/client/src/services/errorReporter';
 import { ids } from '@kakou/client/src/services/ids';
 import { splashScreen } from '@kakou/client/src/services/splashScreen';
 import { createMapUrl } from '@kakou/client/src/utils/describePlace';
 import { createFakeBilling } from '../../test/fakes/createFakeBilling.js';
+import { createBrowserDatabase } from './createBrowserDatabase.js';
 import { DatePicker, MapView, VideoPlayer } from './standInViews.js';
 
 const LIHUE_AIRPORT = { lat: 21.9789, lng: -159.3497 };
@@ -32,7 +32,7 @@ export function createBrowserServices({ serverUrl }) {
     appState,
     clock,
     connectivity,
-    database,
+    database: createBrowserDatabase(),
     errorReporter,
     ids,
     splashScreen,
